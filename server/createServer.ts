@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { version } from '../package.json';
+import { registerAlertRoutes } from './alerts/alertRoutes';
+import { registerBoardRoutes } from './board/boardRoutes';
+import type { ServerDependencies } from './dependencies';
+import { handleError } from './handleError';
+import { registerHealthRoutes } from './healthRoutes';
+import { registerPlaceRoutes } from './places/placeRoutes';
+import { registerReadingRoutes } from './readings/readingRoutes';
+import { registerReportRoutes } from './reports/reportRoutes';
+import { registerTileRoutes } from './tiles/tileRoutes';
+
+/** The largest real body, a report, is about 250 bytes. */
+const MAX_BODY_BYTES = 4096;
+
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { settings } = dependencies;
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const server = Fastify({
+    loggerInstance,
+    // Fastify's own request log contains the URL and the client's address.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+  });
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((_request, reply) => reply.status(404).send({ message: 'Route not found' }));
+  server.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
+    done();
+  });
+
+  await server.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
+  await server.register(etag, { weak: true });
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(swagger, {
+    openapi: { info: { title: 'Sunshower API', version } },
+    transform: jsonSchemaTransform,
+  });
+
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  registerHealthRoutes(server, dependencies);
+  registerReadingRoutes(server, dependencies);
+  registerPlaceRoutes(server, dependencies);
+  registerTileRoutes(server, dependencies);
+  registerAlertRoutes(server, dependencies);
+  registerReportRoutes(server, dependencies);
+  registerBoardRoutes(server, dependencies);
+  return server;
+}

@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../dependencies';
+
+export function registerReportRoutes(_server: FastifyInstance, _dependencies: ServerDependencies): void {}

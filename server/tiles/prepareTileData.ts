@@ -1,0 +1,1 @@
+export async function prepareTileData(_outputDirectory: string): Promise<void> {}
