@@ -10,6 +10,28 @@ export interface TownRow {
   timeZone: string;
 }
 
+/** A search key that finds a town. */
+export interface TownNameRow {
+  key: string;
+  townId: number;
+  /** The country code and the GeoNames admin1 code: "US.TX". */
+  regionCode: string;
+  /** Whether the key spells the name that results show. */
+  isPrimary: boolean;
+  exactScore: number;
+  prefixScore: number;
+}
+
+/** A search key that can follow a town's name: "tx", "texas", "usa" and "texasusa" for US.TX. */
+export interface RegionNameRow {
+  key: string;
+  regionCode: string;
+}
+
 export interface PlaceTables {
   towns: TownRow;
+  townNames: TownNameRow;
+  regionNames: RegionNameRow;
+  /** One row, once an import has committed. */
+  gazetteerImports: { version: string };
 }
