@@ -27,7 +27,8 @@ export interface TownMatch extends GeocodeResult {
 
 function createKeyCondition({ key, match }: KeyPattern): RawBuilder<unknown> {
   if (match === 'exact') return sql`key = ${key}`;
-  if (match === 'typo') return sql`key = any(${listSingleEdits(key)})`;
+  // The subquery stops the planner from estimating each of several hundred keys, which is slower than the lookups.
+  if (match === 'typo') return sql`key = any(array(select unnest(${listSingleEdits(key)}::text[])))`;
   // A key holds only letters and digits, so it contains no LIKE wildcard.
   return sql`key like ${`${key}%`}`;
 }
@@ -39,7 +40,8 @@ function createFilterQuery({ name, region }: TownFilter): RawBuilder<unknown> {
     conditions.push(sql`is_primary`);
   }
   if (region) {
-    conditions.push(sql`region_code in (select region_code from region_names where ${createKeyCondition(region)})`);
+    const codes = sql`(select code from region_names where ${createKeyCondition(region)})`;
+    conditions.push(sql`(region_code in ${codes} or county_code in ${codes})`);
   }
   const scoreColumn = sql.ref(name.match === 'prefix' ? 'prefixScore' : 'exactScore');
   const penalty = region?.match === 'prefix' ? REGION_PREFIX_PENALTY : 0;

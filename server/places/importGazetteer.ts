@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connectDatabase';
 import { hashFiles } from './gazetteer/hashFiles';
 import { createRegionNameRows, createTownNameRows } from './gazetteer/nameRows';
-import { GAZETTEER_PATH, readGazetteer } from './gazetteer/readGazetteer';
-import { assignRegions, REGION_SOURCE_PATHS } from './gazetteer/regions';
+import { readGazetteer } from './gazetteer/readGazetteer';
+import { assignRegions } from './gazetteer/regions';
+import { GAZETTEER_PATHS } from './gazetteer/sourceFiles';
 import type { PlaceTables } from './tables';
 
 /** Increment after a change to search keys, scores or regions, so that existing databases import again. */
@@ -49,18 +50,18 @@ async function insertGazetteer(database: Database): Promise<void> {
     key: 'text',
     townId: 'integer',
     regionCode: 'text',
+    countyCode: 'text',
     isPrimary: 'boolean',
     exactScore: 'float8',
     prefixScore: 'float8',
   });
 
-  const regionRows = [...new Set(towns.map(({ region }) => region))].flatMap(createRegionNameRows);
-  await insertRows(database, 'regionNames', regionRows, { key: 'text', regionCode: 'text' });
+  await insertRows(database, 'regionNames', createRegionNameRows(towns), { key: 'text', code: 'text' });
 }
 
 /** Replaces the gazetteer in one transaction, unless the database already holds this version. */
 export async function importGazetteer(database: Database): Promise<void> {
-  const version = `${IMPORT_REVISION}-${await hashFiles([GAZETTEER_PATH, ...REGION_SOURCE_PATHS])}`;
+  const version = `${IMPORT_REVISION}-${await hashFiles(GAZETTEER_PATHS)}`;
 
   await database.transaction().execute(async (transaction) => {
     // A concurrent import waits here, and then reads the version that this one commits.

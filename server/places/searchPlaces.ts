@@ -1,17 +1,19 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import type { GeocodeResult } from '../../core/api/placeSchemas';
+import { MIN_SEARCH_LENGTH, type GeocodeResult } from '../../core/api/placeSchemas';
 import { roundCoordinates, type Coordinates } from '../../core/geo/coordinates';
 import type { Database } from '../database/connectDatabase';
 import { findNearestTown } from './findNearestTown';
-import { findTownMatches, type TownFilter, type TownMatch } from './findTownMatches';
+import { findTownMatches, type TownFilter } from './findTownMatches';
 import { parseCoordinates } from './parseCoordinates';
 import { splitIntoWords } from './searchKeys';
+import { selectResults } from './selectResults';
 
-const MAX_RESULT_COUNT = 8;
 /** Enough for "District of Columbia, United States". */
 const MAX_REGION_WORD_COUNT = 6;
-/** A match on a name that the result does not show looks unrelated, so it must score close to the best match. */
-const MAX_SECONDARY_SCORE_GAP = 2;
+/** Each word adds about a thousand index lookups to the correction of typos. */
+const MAX_TYPO_WORD_COUNT = 3;
+/** The gazetteer has no postal codes, so they are ignored. */
+const POSTAL_CODE_PATTERN = /^\d{4,6}$/;
 
 type MatchType = TownFilter['name']['match'];
 
@@ -27,31 +29,33 @@ function createRegionFilters(words: string[], nameMatch: MatchType, regionMatch:
   return filters;
 }
 
-/** Returns groups of filters, from the strictest to the loosest. */
-function createSearchStages(words: string[]): TownFilter[][] {
-  if (words.length === 0) return [];
-  const key = words.join('');
-  return [
-    [
-      { name: { key, match: 'exact' } },
-      { name: { key, match: 'prefix' } },
-      ...createRegionFilters(words, 'exact', 'exact'),
-      ...createRegionFilters(words, 'exact', 'prefix'),
-    ],
-    createRegionFilters(words, 'prefix', 'exact'),
-    [{ name: { key, match: 'typo' } }, ...createRegionFilters(words, 'typo', 'exact')],
-  ];
+/** Reads the first word as the region or country: "norway bergen". */
+function createLeadingRegionFilters([regionKey, ...nameWords]: string[]): TownFilter[] {
+  if (!regionKey || nameWords.length === 0) return [];
+  return [{ name: { key: nameWords.join(''), match: 'exact' }, region: { key: regionKey, match: 'exact' } }];
 }
 
-function selectResults(matches: TownMatch[]): GeocodeResult[] {
-  const minSecondaryScore = Math.max(...matches.map(({ score }) => score)) - MAX_SECONDARY_SCORE_GAP;
-  const resultByLabel = new Map<string, GeocodeResult>();
-  for (const { score, isPrimary, ...town } of matches) {
-    const label = `${town.name}, ${town.region}`;
-    if (resultByLabel.has(label) || (!isPrimary && score < minSecondaryScore)) continue;
-    resultByLabel.set(label, { ...town, ...roundCoordinates(town) });
-  }
-  return [...resultByLabel.values()].slice(0, MAX_RESULT_COUNT);
+/** Returns groups of filters, from the strictest to the loosest. */
+function createSearchStages(words: string[]): TownFilter[][] {
+  const key = words.join('');
+  if (key.length < MIN_SEARCH_LENGTH) return [];
+
+  const literalFilters: TownFilter[] = [
+    { name: { key, match: 'exact' } },
+    { name: { key, match: 'prefix' } },
+    ...createRegionFilters(words, 'exact', 'exact'),
+    ...createRegionFilters(words, 'exact', 'prefix'),
+  ];
+  const partialNameFilters = createRegionFilters(words, 'prefix', 'exact');
+  const stages = [literalFilters, [...partialNameFilters, ...createLeadingRegionFilters(words)]];
+  if (words.length > MAX_TYPO_WORD_COUNT) return stages;
+
+  const typoFilters: TownFilter[] = [
+    { name: { key, match: 'typo' } },
+    ...createRegionFilters(words, 'typo', 'exact'),
+    ...createRegionFilters(words, 'exact', 'typo'),
+  ];
+  return [...stages, typoFilters];
 }
 
 async function describeCoordinates(database: Database, { lat, lon }: Coordinates): Promise<GeocodeResult> {
@@ -70,7 +74,8 @@ export async function searchPlaces(database: Database, text: string): Promise<Ge
   const coordinates = parseCoordinates(text);
   if (coordinates) return [await describeCoordinates(database, roundCoordinates(coordinates))];
 
-  for (const filters of createSearchStages(splitIntoWords(text))) {
+  const words = splitIntoWords(text).filter((word) => !POSTAL_CODE_PATTERN.test(word));
+  for (const filters of createSearchStages(words)) {
     const matches = await findTownMatches(database, filters);
     if (matches.length > 0) return selectResults(matches);
   }

@@ -16,6 +16,8 @@ export interface TownNameRow {
   townId: number;
   /** The country code and the GeoNames admin1 code: "US.TX". */
   regionCode: string;
+  /** The region code and the GeoNames admin2 code: "US.TX.277". */
+  countyCode: string;
   /** Whether the key spells the name that results show. */
   isPrimary: boolean;
   exactScore: number;
@@ -25,7 +27,8 @@ export interface TownNameRow {
 /** A search key that can follow a town's name: "tx", "texas", "usa" and "texasusa" for US.TX. */
 export interface RegionNameRow {
   key: string;
-  regionCode: string;
+  /** A `regionCode` or a `countyCode`. */
+  code: string;
 }
 
 export interface PlaceTables {

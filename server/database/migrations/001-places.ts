@@ -18,6 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       key text collate "C" not null,
       town_id integer not null,
       region_code text collate "C" not null,
+      county_code text collate "C" not null,
       is_primary boolean not null,
       exact_score real not null,
       prefix_score real not null
@@ -27,8 +28,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table region_names (
       key text collate "C" not null,
-      region_code text collate "C" not null,
-      primary key (key, region_code)
+      code text collate "C" not null,
+      primary key (key, code)
     );
 
     create table gazetteer_imports (version text primary key);
