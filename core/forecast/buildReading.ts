@@ -4,17 +4,8 @@ import { formatIsoTime, HOUR_MS } from '../time/durations';
 import { getLocalDate } from '../time/localTime';
 import type { ReadingTimeline } from './readingTimeline';
 import type { DayScores } from './scoreDay';
-import type { Score } from './scoring';
+import { MISSING_SCORE } from './scoring';
 import { toSunGeometry } from './sunGeometry';
-
-const MISSING_SCORE: Score = {
-  mode: null,
-  value: null,
-  memberHits: null,
-  memberTotal: null,
-  rainMemberCount: null,
-  rain: false,
-};
 
 /** About 10 m, so that markers stay on the 12 km ring at every map zoom. */
 const AREA_POINT_DECIMALS = 4;

@@ -1,7 +1,7 @@
 import { CENTER_POINT_INDEX, findSunwardPointIndex } from '../geo/areaPoints';
 import type { LocationForecast } from '../sources/forecastSource';
 import type { TimelineDay } from './readingTimeline';
-import type { Score, ScoreInput } from './scoring';
+import { MISSING_SCORE, type Score, type ScoreInput } from './scoring';
 
 /** Indexed by hour, then by area point. Null where data is missing. */
 export type DayScores = (Score | null)[][];
@@ -22,7 +22,14 @@ export function scoreDay(
     }),
   );
 
-  const hasDataByHour = dayScores.map((pointScores) => Boolean(pointScores[CENTER_POINT_INDEX]));
-  const coversLowSun = day.hours.every(({ sun }, hourIndex) => !sun.lowSunRange || hasDataByHour[hourIndex]);
-  return coversLowSun && hasDataByHour.includes(true) ? dayScores : null;
+  const centerScores = dayScores.map((pointScores) => pointScores[CENTER_POINT_INDEX]);
+  const mode = centerScores.find(Boolean)?.mode;
+  const coversLowSun = day.hours.every(({ sun }, hourIndex) => !sun.lowSunRange || centerScores[hourIndex]);
+  if (!mode || !coversLowSun) return null;
+
+  // An hour without low sun is 0 in any weather, so it keeps the day's mode even where its data is missing.
+  const zeroScore: Score = { ...MISSING_SCORE, mode, value: 0 };
+  return dayScores.map((pointScores, hourIndex) =>
+    day.hours[hourIndex]?.sun.lowSunRange ? pointScores : pointScores.map((score) => score ?? zeroScore),
+  );
 }

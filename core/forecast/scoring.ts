@@ -21,6 +21,15 @@ export interface ScoreInput {
 
 export type Score = Pick<Interval, 'mode' | 'value' | 'memberHits' | 'memberTotal' | 'rainMemberCount' | 'rain'>;
 
+export const MISSING_SCORE: Score = {
+  mode: null,
+  value: null,
+  memberHits: null,
+  memberTotal: null,
+  rainMemberCount: null,
+  rain: false,
+};
+
 /** Returns the liquid precipitation of the hour: 0 for snow, and null when an input is missing. */
 export function getRainMm(forecast: LocationForecast, memberIndex: number, hourStartMs: number): number | null {
   const member = forecast.members[memberIndex];

@@ -2,6 +2,9 @@
 import { DAY_MS, floorToHour, formatIsoTime, type TimeRange } from './durations';
 import { OFFSET_STEP_MS, type UtcOffset } from './localTime';
 
+/** From Node 22 on, Intl also accepts offsets such as "+01:07", which are not zones. */
+const ZONE_NAME_PATTERN = /^[A-Za-z][\w/+-]*$/;
+
 const formatterByZone = new Map<string, Intl.DateTimeFormat>();
 
 function getOffsetFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -14,6 +17,7 @@ function getOffsetFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
+  if (!ZONE_NAME_PATTERN.test(timeZone)) return false;
   try {
     getOffsetFormatter(timeZone);
     return true;
