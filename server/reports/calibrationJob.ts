@@ -1,5 +1,10 @@
 import type { JobDefinition, WorkerDependencies } from '../dependencies';
+import { refreshCalibration } from './calibration';
 
-export function createCalibrationJob(_dependencies: WorkerDependencies): JobDefinition {
-  return { tasks: { refreshCalibration: () => undefined }, hourlyTaskName: 'refreshCalibration', minuteOfHour: 0 };
+export function createCalibrationJob({ database, getNowMs }: WorkerDependencies): JobDefinition {
+  return {
+    tasks: { refreshCalibration: () => refreshCalibration(database, getNowMs()) },
+    hourlyTaskName: 'refreshCalibration',
+    minuteOfHour: 40,
+  };
 }

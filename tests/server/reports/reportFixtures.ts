@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyInstance } from 'fastify';
+import type { ReportPayload } from '../../../core/api/reportSchemas';
+
+/** Has a new `id` and a new `installId`. */
+export function createReportFixture(): ReportPayload {
+  return {
+    id: randomUUID(),
+    installId: randomUUID(),
+    seen: true,
+    observedAt: '2027-04-12T15:40:00Z',
+    latR: 59.91,
+    lonR: 10.76,
+    shownValue: 40,
+    mode: 'estimate',
+  };
+}
+
+/** `overrides` is untyped, so that a test can send invalid and unknown fields. */
+export function postReport(server: FastifyInstance, overrides: object = {}) {
+  return server.inject({ method: 'POST', url: '/reports', body: { ...createReportFixture(), ...overrides } });
+}
+
+export function postReportsConcurrently(
+  server: FastifyInstance,
+  count: number,
+  overrides: Partial<ReportPayload> = {},
+) {
+  return Promise.all(Array.from({ length: count }, () => postReport(server, overrides)));
+}
