@@ -16,6 +16,10 @@ export class HttpStatusError extends Error {
   }
 }
 
+export function hasStatus(error: unknown, status: number): error is HttpStatusError {
+  return error instanceof HttpStatusError && error.status === status;
+}
+
 export interface ApiRequest<Reply> {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;

@@ -1,0 +1,25 @@
+export const commonStrings = {
+  appName: 'Sunshower',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  retry: 'Retry',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  loading: 'Loading',
+  now: 'Now',
+  tabs: { index: 'Home', today: 'Today', week: 'Week', area: 'Area', world: 'World' },
+  saveFailed: 'Couldn’t save to this phone. Free up some space and try again.',
+  notFound: {
+    title: 'Nothing at this end of the rainbow',
+    message: 'That link doesn’t lead anywhere.',
+    action: 'Go to Home',
+  },
+  crash: { title: 'Something went wrong', message: 'Your places and reports are safe.' },
+  storageFailure: {
+    title: 'Couldn’t open your saved data',
+    message: 'Nothing has been deleted. If trying again doesn’t help, you can drop the part that can’t be read.',
+    discard: 'Drop it and continue',
+  },
+};

@@ -1,0 +1,27 @@
+import { MAX_SAVED_PLACES } from '../places/limits';
+
+export const placeStrings = {
+  title: 'Places',
+  search: 'Search places',
+  searchPlaceholder: 'Town, region or coordinates',
+  clearSearch: 'Clear search',
+  savedPlaces: 'Saved places',
+  swipeHint: 'Swipe a place left to rename or delete it.',
+  rename: 'Rename',
+  renameTitle: 'Rename place',
+  name: 'Name',
+  nameRequired: 'Enter a name.',
+  save: 'Save',
+  delete: 'Delete',
+  myLocation: 'My location',
+  locationDenied: 'Location off — choose a place instead',
+  locationFailed: 'Couldn’t find your location — choose a place instead',
+  limitReached: `You can save ${MAX_SAVED_PLACES} places. Delete one to add another.`,
+  prompt: { title: 'Anywhere on Earth', message: 'Type two letters or more, such as “Bergen” or “57.51, -6.18”.' },
+  noResults: { title: 'No places found', message: 'Check the spelling, or try a town nearby.' },
+  unavailable: { title: 'Search unavailable', message: 'Your saved places still work.' },
+  formatNear: (town: string) => `Near ${town}`,
+  formatLocated: (age: string) => `located ${age}`,
+  formatDeleted: (name: string) => `${name} deleted`,
+  formatNextPlace: (name: string) => `Next place: ${name}`,
+};

@@ -1,0 +1,5 @@
+import type { Board } from '../api/boardSchemas';
+
+export interface BoardSource {
+  fetchBoard: (signal?: AbortSignal) => Promise<Board>;
+}
