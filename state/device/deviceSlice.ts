@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Locale } from '../../core/sources/deviceSources';
+
+/** Mirrors the phone's state, so that selectors stay pure. Not persisted. */
+interface DeviceState {
+  storageStatus: 'loading' | 'ready' | 'failed';
+  nowMs: number;
+  locale: Locale;
+  isOnline: boolean;
+  hasNotificationPermission: boolean;
+}
+
+const initialState: DeviceState = {
+  storageStatus: 'loading',
+  nowMs: 0,
+  locale: { timeZone: 'UTC', is24Hour: true, distanceUnit: 'km' },
+  isOnline: true,
+  hasNotificationPermission: true,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged(state, { payload }: PayloadAction<Partial<DeviceState>>) {
+      Object.assign(state, payload);
+    },
+  },
+  selectors: {
+    selectNowMs: (state) => state.nowMs,
+    selectIsOnline: (state) => state.isOnline,
+    selectStorageStatus: (state) => state.storageStatus,
+  },
+});
+
+export const { deviceChanged } = deviceSlice.actions;
+export const { selectNowMs, selectIsOnline, selectStorageStatus } = deviceSlice.selectors;
