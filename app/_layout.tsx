@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../ui/navigation/RootLayout';
+export { CrashScreen as ErrorBoundary } from '../ui/failures/CrashScreen';

@@ -1,0 +1,1 @@
+export { DayIntervalsSheet as default } from '../../ui/week/DayIntervalsSheet';

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { IconDisc } from './IconDisc';
+import type { IconName } from './icons';
+
+export interface NoticeProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  isWarning?: boolean;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
+}
+
+export function NoticeCard({ icon, title, message, isWarning, action }: NoticeProps): ReactNode {
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <IconDisc icon={icon} size={44} isWarning={isWarning} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="secondary">
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // The text takes the spare width, unless the action has wrapped onto a line of its own.
+  text: { flexGrow: 1000, flexBasis: 150 },
+  action: { flexGrow: 1 },
+});

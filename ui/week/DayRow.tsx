@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Reading } from '../../core/api/readingSchemas';
+import { getPeakTimeMs, type DaySummary } from '../../core/forecast/daySummaries';
+import { commonStrings } from '../../core/i18n/commonStrings';
+import { forecastStrings } from '../../core/i18n/forecastStrings';
+import { formatShortDate, formatShortTime, formatShortWeekday } from '../../core/i18n/formatTime';
+import { weekStrings } from '../../core/i18n/tabStrings';
+import { CARD_PADDING } from '../../theme/metrics';
+import { FaceDirection } from '../forecast/FaceDirection';
+import { useTimeFormat } from '../forecast/useTimeFormat';
+import { ValuePill } from '../forecast/ValuePill';
+import { showDay } from '../navigation/navigation';
+import { AppText } from '../primitives/AppText';
+import { Chevron } from '../primitives/ListRow';
+import { Row } from '../primitives/Row';
+import { Touchable } from '../primitives/Touchable';
+import { DaylightAxis, DaylightCells } from './DaylightCells';
+
+interface DayRowProps {
+  day: DaySummary;
+  isToday: boolean;
+  reading: Reading;
+  /** The local hours of the cells, the same for every day of the week. */
+  stripHours: number[];
+}
+
+export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): ReactNode {
+  const timeFormat = useTimeFormat(reading);
+  const { date, status, peak, chance, isTimingApproximate } = day;
+  const peakTime = peak && formatShortTime(getPeakTimeMs(peak, isTimingApproximate), timeFormat);
+  const hasAxis = isToday && stripHours.length > 0;
+
+  return (
+    <Touchable onPress={() => showDay(date)} style={[styles.row, hasAxis && styles.rowWithAxis]}>
+      <View style={styles.date}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {isToday ? commonStrings.tabs.today : formatShortWeekday(date)}
+        </AppText>
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
+          {formatShortDate(date)}
+        </AppText>
+      </View>
+      <View style={styles.detail}>
+        {hasAxis && <DaylightAxis hours={stripHours} is24Hour={timeFormat.is24Hour} />}
+        {stripHours.length > 0 && (
+          <DaylightCells hours={stripHours} intervals={day.intervals} utcOffsets={reading.utcOffsets} />
+        )}
+        <Row isSpread canWrap gap={4}>
+          <AppText variant="caption" color="secondary">
+            {status === 'possible'
+              ? weekStrings.formatPeak(peakTime ?? '', isTimingApproximate)
+              : forecastStrings.dayStatuses[status]}
+          </AppText>
+          {status === 'possible' && peak && <FaceDirection bearing={peak.faceBearing} />}
+        </Row>
+      </View>
+      <ValuePill chance={chance} />
+      <Chevron />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: CARD_PADDING,
+    paddingRight: 12,
+    paddingVertical: 11,
+  },
+  rowWithAxis: { paddingTop: 31 },
+  date: { minWidth: 50 },
+  detail: { flex: 1, gap: 5, marginRight: 2 },
+});
