@@ -2,7 +2,13 @@ import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../package.json';
 import { registerAlertRoutes } from './alerts/alertRoutes';
@@ -18,13 +24,38 @@ import { registerTileRoutes } from './tiles/tileRoutes';
 /** The largest real body, a report, is about 250 bytes. */
 const MAX_BODY_BYTES = 4096;
 
+/** Fastify's own request log contains the URL and the client's address; this one has the route template only. */
+class RouteLogController extends LogController {
+  override requestCompleted(err: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+    const { log, method, routeOptions } = request;
+    const fields = { method, route: routeOptions.url, statusCode: reply.statusCode };
+    log.info({ ...fields, durationMs: Math.round(reply.elapsedTime), err: err ?? undefined }, 'Request completed');
+  }
+
+  override headersAlreadySent(err: Error, { log, routeOptions }: FastifyRequest): void {
+    log.warn({ err, route: routeOptions.url }, 'Headers were already sent');
+  }
+}
+
+/** `server.close()` would otherwise wait out the 72 s keep-alive timeout of each connection that was in use. */
+function endKeepAliveOnClose(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { settings } = dependencies;
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = Fastify({
     loggerInstance,
-    // Fastify's own request log contains the URL and the client's address.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RouteLogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES,
   });
@@ -32,11 +63,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
-  server.setNotFoundHandler((_request, reply) => reply.status(404).send({ message: 'Route not found' }));
-  server.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
-    done();
-  });
+  endKeepAliveOnClose(server);
 
   await server.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
   await server.register(etag, { weak: true });
@@ -46,6 +73,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     transform: jsonSchemaTransform,
   });
 
+  server.setNotFoundHandler({ preHandler: server.rateLimit() }, (_request, reply) =>
+    reply.status(404).send({ message: 'Route not found' }),
+  );
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
   registerHealthRoutes(server, dependencies);
   registerReadingRoutes(server, dependencies);

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { pino, type DestinationStream, type LevelWithSilent, type LogFn, type Logger } from 'pino';
 import { isForecastFailure } from '../core/forecast/loadReading';
 
 export type { Logger };
@@ -15,7 +15,17 @@ function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** Log an error under the `err` key and always with a message, or pino copies `err.message` into `msg`. */
+/** Without a message pino copies `err.message` into `msg`, and Fastify logs errors that quote the URL that way. */
+function addDefaultMessage(this: Logger, logArguments: Parameters<LogFn>, writeLog: LogFn): void {
+  const [fields, message] = logArguments;
+  writeLog.apply(
+    this,
+    typeof fields === 'object' && message === undefined ? [fields, 'Unexpected error'] : logArguments,
+  );
+}
+
+/** Log an error under the `err` key, whose serializer removes private values. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, base: null, serializers: { err: serializeError, req: () => undefined } }, destination);
+  const serializers = { err: serializeError, req: () => undefined };
+  return pino({ level, base: null, serializers, hooks: { logMethod: addDefaultMessage } }, destination);
 }

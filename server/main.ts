@@ -1,24 +1,32 @@
+import { SECOND_MS } from '../core/time/durations';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connectDatabase';
 import { assertDatabaseMigrated } from './database/migrateDatabase';
 import { createLogger } from './logger';
 import { createOpenMeteoSource } from './readings/openMeteoSource';
 import { createReadingCache } from './readings/readingCache';
-import { runCommand, waitForShutdownSignal } from './runCommand';
+import { runCommand, StartupError, waitForShutdownSignal } from './runCommand';
 import { apiSettingsSchema, forecastSettingsSchema, parseSettings } from './settings';
+
+/** Lets a route answer 503 within the phone's timeout when PostgreSQL stops responding. */
+const QUERY_TIMEOUT_MS = 5 * SECOND_MS;
 
 runCommand(async () => {
   const settings = parseSettings(apiSettingsSchema.and(forecastSettingsSchema), process.env);
   const logger = createLogger(settings.LOG_LEVEL);
-  const database = await connectDatabase(settings.DATABASE_URL, logger);
+  const database = await connectDatabase(settings.DATABASE_URL, logger, QUERY_TIMEOUT_MS);
   await assertDatabaseMigrated(database);
 
   const forecastSource = createOpenMeteoSource(settings, fetch);
   const readingCache = createReadingCache({ forecastSource, getNowMs: Date.now, logger });
   const server = await createServer({ settings, database, forecastSource, readingCache, getNowMs: Date.now, logger });
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  const shutdownSignal = waitForShutdownSignal();
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch(({ message }: Error) => {
+    throw new StartupError(`Cannot listen at HOST and PORT: ${message}`);
+  });
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
+  logger.info('Shutting down');
   await server.close();
   await database.destroy();
 });

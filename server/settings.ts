@@ -4,6 +4,26 @@ import { StartupError } from './runCommand';
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' });
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+/** Rejects a /0 range, which would let every client choose its address through X-Forwarded-For. */
+function isValidProxyList(list: string): boolean {
+  return list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success && !/\/0\s*$/.test(proxy));
+}
+
+const trustedProxiesSchema = z
+  .string()
+  .refine(
+    isValidProxyList,
+    'Expected a comma-separated list of addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+  );
+
 export const commonSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
@@ -20,7 +40,7 @@ export const apiSettingsSchema = commonSettingsSchema.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
-  TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  TRUSTED_PROXIES: trustedProxiesSchema.default('loopback,linklocal,uniquelocal'),
   TILE_DATA_DIRECTORY: z.string().default('data'),
 });
 

@@ -13,9 +13,11 @@ runCommand(async () => {
   await assertDatabaseMigrated(database);
 
   const forecastSource = createOpenMeteoSource(settings, fetch);
+  const shutdownSignal = waitForShutdownSignal();
   const worker = await startWorker({ settings, database, forecastSource, getNowMs: Date.now, logger });
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
+  logger.info('Shutting down');
   await worker.stop();
   await database.destroy();
 });

@@ -8,6 +8,7 @@ import {
 } from '../../core/sources/forecastSource';
 import { formatIsoTime } from '../../core/time/durations';
 import type { ForecastSettings } from '../settings';
+import { getAttribution } from './attribution';
 import { parseForecastReply } from './parseForecastReply';
 
 const DETERMINISTIC_MODEL = 'icon_global';
@@ -46,7 +47,8 @@ export function createOpenMeteoSource(settings: ForecastSettings, fetch: Fetch):
       throw new ForecastSourceError(`${route} failed before a response arrived`);
     });
     if (!response.ok) {
-      await response.body?.cancel();
+      // Releases the connection. The status is the failure to report, also when the body has failed.
+      await Promise.allSettled([response.body?.cancel()]);
       throw new ForecastSourceError(`${route} returned status ${response.status}`, getRetryAfterMs(response.headers));
     }
     const reply: unknown = await response.json().catch(() => {
@@ -62,7 +64,7 @@ export function createOpenMeteoSource(settings: ForecastSettings, fetch: Fetch):
   };
   const deterministicEndpoint = { baseUrl: FORECAST_BASE_URL, path: '/v1/forecast', model: DETERMINISTIC_MODEL };
   return {
-    attribution: { text: 'Weather data by Open-Meteo.com · DWD ICON', url: 'https://open-meteo.com/' },
+    attribution: getAttribution([FORECAST_ENSEMBLE_MODEL, DETERMINISTIC_MODEL]),
     fetchEnsemble: (request) => fetchForecasts(ensembleEndpoint, request),
     fetchDeterministic: (request) => fetchForecasts(deterministicEndpoint, request),
   };

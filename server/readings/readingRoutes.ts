@@ -5,6 +5,9 @@ import { readingQuerySchema, readingSchema, type ReadingLocation } from '../../c
 import { roundCoordinates } from '../../core/geo/coordinates';
 import type { ServerDependencies } from '../dependencies';
 
+/** Matches an Accept-Encoding that lists gzip with a weight above 0. */
+const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=[0.]+\s*(,|$))/i;
+
 export function registerReadingRoutes(server: FastifyInstance, { readingCache }: ServerDependencies): void {
   server.get<{ Querystring: ReadingLocation }>(
     '/readings',
@@ -20,7 +23,7 @@ export function registerReadingRoutes(server: FastifyInstance, { readingCache }:
     async ({ query, headers }, reply) => {
       const body = await readingCache.getGzippedReading({ ...roundCoordinates(query), timeZone: query.timeZone });
       reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-      if (!headers['accept-encoding']?.includes('gzip')) return gunzipSync(body);
+      if (!ACCEPTS_GZIP_PATTERN.test(headers['accept-encoding'] ?? '')) return gunzipSync(body);
       reply.header('content-encoding', 'gzip');
       return body;
     },
