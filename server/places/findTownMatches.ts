@@ -27,8 +27,10 @@ export interface TownMatch extends GeocodeResult {
 
 function createKeyCondition({ key, match }: KeyPattern): RawBuilder<unknown> {
   if (match === 'exact') return sql`key = ${key}`;
-  // The subquery stops the planner from estimating each of several hundred keys, which is slower than the lookups.
-  if (match === 'typo') return sql`key = any(array(select unnest(${listSingleEdits(key)}::text[])))`;
+  if (match === 'typo') {
+    // The subquery stops the planner from estimating each of several hundred keys, which is slower than the lookups.
+    return sql`key = any(array(select unnest(string_to_array(${listSingleEdits(key).join()}, ','))))`;
+  }
   // A key holds only letters and digits, so it contains no LIKE wildcard.
   return sql`key like ${`${key}%`}`;
 }
@@ -41,6 +43,8 @@ function createFilterQuery({ name, region }: TownFilter): RawBuilder<unknown> {
   }
   if (region) {
     const codes = sql`(select code from region_names where ${createKeyCondition(region)})`;
+    // EXISTS is evaluated first, and skips the name lookups when no region has the key.
+    if (name.match !== 'exact') conditions.push(sql`exists ${codes}`);
     conditions.push(sql`(region_code in ${codes} or county_code in ${codes})`);
   }
   const scoreColumn = sql.ref(name.match === 'prefix' ? 'prefixScore' : 'exactScore');

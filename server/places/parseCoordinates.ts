@@ -7,6 +7,7 @@ const PAIR_PATTERNS = [
   /^(\d[^NSEW]*[NSEW])(.+)$/, // 57°30'N 6°11'W
   /^([NSEW][^NSEW]+)(.+)$/, // N 57 30.6 W 6 10.8
   /^(\S+)\s+(\S+)$/, // 57.51 -6.18
+  /^(.+)\s(\S+°.*)$/, // 57° 30.6' -6° 10.8'
 ];
 
 const NUMBER = String.raw`\d+(?:\.\d*)?`;
@@ -22,8 +23,8 @@ interface Angle {
 }
 
 function normalizeText(text: string): string {
-  // One comma between digits separates two angles: "57,6".
-  const hasDecimalCommas = !text.includes('.') && text.match(DECIMAL_COMMA_PATTERN)?.length === 2;
+  // In "57,6" and "57.5,6.2" the comma separates the angles.
+  const hasDecimalCommas = !text.includes('.') && !/^\D*\d+,\d+\D*$/.test(text);
   return (hasDecimalCommas ? text.replace(DECIMAL_COMMA_PATTERN, '$1.$2') : text)
     .toUpperCase()
     .replace(/[−–—]/g, '-')

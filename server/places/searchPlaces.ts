@@ -53,7 +53,8 @@ function createSearchStages(words: string[]): TownFilter[][] {
   const typoFilters: TownFilter[] = [
     { name: { key, match: 'typo' } },
     ...createRegionFilters(words, 'typo', 'exact'),
-    ...createRegionFilters(words, 'exact', 'typo'),
+    // Only the last word is tried as a misspelt region.
+    ...createRegionFilters(words, 'exact', 'typo').slice(-1),
   ];
   return [...stages, typoFilters];
 }
