@@ -1,5 +1,4 @@
-import { EventEmitter } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import {
   Logger as QueueLogger,
   makeWorkerUtils,
@@ -9,10 +8,9 @@ import {
   type WorkerEvents,
   type WorkerUtils,
 } from 'graphile-worker';
-import { SECOND_MS } from '../core/time/durations';
 import { createAlertJob } from './alerts/alertJob';
 import { createBoardJob } from './board/boardJob';
-import { createPool } from './database/connectDatabase';
+import { createPool, isDatabaseUnavailable } from './database/connectDatabase';
 import type { JobDefinition, WorkerDependencies } from './dependencies';
 import type { Logger } from './logger';
 import { createCalibrationJob } from './reports/calibrationJob';
@@ -20,18 +18,9 @@ import { createCalibrationJob } from './reports/calibrationJob';
 /** Below the 10 connections of the database pool, because each job can hold one. */
 const JOB_CONCURRENCY = 8;
 const HOURLY_TASK_MAX_ATTEMPTS = 3;
-const RESTART_DELAY_MS = SECOND_MS;
 
 /** The queue's own log quotes payloads and error messages, which can contain coordinates. */
 const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => undefined);
-
-function createLoggedEvents(logger: Logger): WorkerEvents {
-  const events: WorkerEvents = new EventEmitter();
-  events.on('job:error', ({ job, error }) => logger.error({ task: job.task_identifier, err: error }, 'Job failed'));
-  events.on('pool:listen:error', ({ error }) => logger.warn({ err: error }, 'Job queue connection failed'));
-  events.on('pool:fatalError', ({ error }) => logger.error({ err: error }, 'Job result was not recorded'));
-  return events;
-}
 
 /** The queue never deletes a job that has used all its attempts, and an alert job's payload holds coordinates. */
 function createCleanupJob(queue: WorkerUtils): JobDefinition {
@@ -42,87 +31,79 @@ function createCleanupJob(queue: WorkerUtils): JobDefinition {
   };
 }
 
-/** A job key merges runs that are waiting. Unlike a queue name, it lets a run pass one that a dead worker locked. */
+/** A job key merges waiting runs. Unlike a queue name, it does not make a run wait for one that is left locked. */
 function getHourlyOptions({ hourlyTaskName }: JobDefinition): { jobKey: string; maxAttempts: number } {
   return { jobKey: hourlyTaskName, maxAttempts: HOURLY_TASK_MAX_ATTEMPTS };
 }
 
-interface RestartOptions {
-  /** Every runner that it starts must emit on the same `events`. */
-  startRunner: () => Promise<Runner>;
-  releaseResources: () => Promise<void>;
-  logger: Logger;
+async function queueHourlyTasks(queue: WorkerUtils, jobs: JobDefinition[]): Promise<void> {
+  await queue.addJobs(jobs.map((job) => ({ identifier: job.hourlyTaskName, payload: {}, ...getHourlyOptions(job) })));
 }
 
-/** Replaces the runner whenever it stops by itself, until `stop` or `kill` is called on the returned one. */
-async function runWithRestart({ startRunner, releaseResources, logger }: RestartOptions): Promise<Runner> {
-  let runner = await startRunner();
-  let isShuttingDown = false;
+/** Calls `queueTasks` each time PostgreSQL returns, so that interrupted work does not wait for the next hour. */
+function queueTasksOnReconnect(events: WorkerEvents, queueTasks: () => Promise<void>, logger: Logger): void {
+  let hasConnectionFailed = false;
+  events.on('pool:listen:error', ({ error }) => {
+    hasConnectionFailed = true;
+    logger.warn({ err: error }, 'Job queue connection failed');
+  });
+  events.on('pool:listen:success', () => {
+    if (!hasConnectionFailed) return;
+    logger.info('Job queue reconnected');
+    queueTasks().catch((error: unknown) => logger.warn({ err: error }, 'Hourly tasks were not queued'));
+  });
+}
 
-  async function restartUntilShutdown(): Promise<void> {
-    await runner.promise;
-    while (!isShuttingDown) {
-      try {
-        runner = await startRunner();
-        logger.info('Job runner restarted');
-        await (isShuttingDown ? runner.stop() : runner.promise);
-      } catch (error) {
-        logger.warn({ err: error }, 'Job runner failed to restart');
-        await setTimeout(RESTART_DELAY_MS);
-      }
-    }
+/**
+ * graphile-worker 0.17 does not await the query that records a job's result, so an outage at that moment is an
+ * unhandled rejection. Its batching options avoid that, but then the runner stops and its shutdown never resolves.
+ * Returns a function that removes the handler.
+ */
+function handleUnrecordedJobResults(logger: Logger): () => void {
+  function handleRejection(error: unknown): void {
+    if (!(error instanceof Error && isDatabaseUnavailable(error))) throw error;
+    logger.warn({ err: error }, 'Job result was not recorded');
   }
-
-  const promise = restartUntilShutdown().finally(releaseResources);
-
-  async function shutDownRunner(method: 'stop' | 'kill'): Promise<void> {
-    isShuttingDown = true;
-    // Between restarts the runner is already stopped, and rejects the call.
-    await Promise.allSettled([runner[method]()]);
-    await promise;
-  }
-
-  return {
-    promise,
-    events: runner.events,
-    addJob: (identifier, payload, options) => runner.addJob(identifier, payload, options),
-    stop: () => shutDownRunner('stop'),
-    kill: () => shutDownRunner('kill'),
-  };
+  process.on('unhandledRejection', handleRejection);
+  return () => process.off('unhandledRejection', handleRejection);
 }
 
 /** Starts the job runner, and queues every hourly task once. */
 export async function startWorker(dependencies: WorkerDependencies): Promise<Runner> {
   const { settings, logger } = dependencies;
   const pgPool = createPool(settings.DATABASE_URL, logger);
-  const queueOptions = { pgPool, logger: SILENT_QUEUE_LOGGER, events: createLoggedEvents(logger) };
-  const queue = await makeWorkerUtils(queueOptions);
+  const queue = await makeWorkerUtils({ pgPool, logger: SILENT_QUEUE_LOGGER });
   const jobs = [
     createBoardJob(dependencies),
     createAlertJob(dependencies),
     createCalibrationJob(dependencies),
     createCleanupJob(queue),
   ];
+  await queueHourlyTasks(queue, jobs);
 
-  async function startRunner(): Promise<Runner> {
-    await queue.addJobs(jobs.map((job) => ({ identifier: job.hourlyTaskName, payload: {}, ...getHourlyOptions(job) })));
-    return run({
-      ...queueOptions,
-      concurrency: JOB_CONCURRENCY,
-      noHandleSignals: true,
-      taskList: Object.fromEntries(jobs.flatMap(({ tasks }) => Object.entries(tasks))),
-      parsedCronItems: jobs.map((job) =>
-        parseCronItem({
-          task: job.hourlyTaskName,
-          match: `${job.minuteOfHour} * * * *`,
-          options: getHourlyOptions(job),
-        }),
-      ),
-      // In graphile-worker 0.17, a job that ends while PostgreSQL is down terminates the process with an unhandled
-      // rejection. With batching enabled it stops only the runner, which runWithRestart replaces.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    });
+  const runner = await run({
+    pgPool,
+    logger: SILENT_QUEUE_LOGGER,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(jobs.flatMap(({ tasks }) => Object.entries(tasks))),
+    parsedCronItems: jobs.map((job) =>
+      parseCronItem({ task: job.hourlyTaskName, match: `${job.minuteOfHour} * * * *`, options: getHourlyOptions(job) }),
+    ),
+  });
+  const { events } = runner;
+  events.on('job:error', ({ job, error }) => logger.error({ task: job.task_identifier, err: error }, 'Job failed'));
+  queueTasksOnReconnect(events, () => queueHourlyTasks(queue, jobs), logger);
+  const removeRejectionHandler = handleUnrecordedJobResults(logger);
+
+  async function stopWorker(): Promise<void> {
+    await runner.stop();
+    // The last result query needs one event loop turn to acquire its connection, and one to report a rejection.
+    await setImmediate();
+    await pgPool.end();
+    await setImmediate();
+    removeRejectionHandler();
   }
 
-  return runWithRestart({ startRunner, releaseResources: () => pgPool.end(), logger });
+  return { ...runner, stop: stopWorker };
 }

@@ -1,11 +1,13 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/databases';
 import { startLoopbackServer } from '../../dev/fakeForecastServer';
-import { connectThroughProxy } from './alerts/databaseProxy';
+import { connectDatabase } from '../../server/database/connectDatabase';
+import { createLogger } from '../../server/logger';
 import { createWorkerContext, waitUntil } from './alerts/workerContext';
+import { startDatabaseProxy } from './api/databaseProxy';
+import { spawnEntry } from './api/entryProcess';
 
 const HOURLY_TASKS = ['deleteFailedJobs', 'queueAlertLocations', 'refreshBoard', 'refreshCalibration'];
 
@@ -63,68 +65,79 @@ it('deletes a failed job, whose payload holds coordinates', async () => {
 });
 
 describe('a PostgreSQL outage', () => {
-  async function startOutageDuringJob() {
-    const proxy = await connectThroughProxy(testDatabase.databaseUrl);
-    const context = await createWorkerContext(proxy);
-    await context.client.putSubscription();
-    const { fetchEnsemble, resumeRequests } = context.pauseEnsembleRequests();
-    const worker = await context.startTestWorker();
-    await waitUntil(() => expect(fetchEnsemble).toHaveBeenCalled());
-    proxy.startOutage();
-    resumeRequests();
-    await waitUntil(() => expect(context.logLines.join('')).toContain('Job runner failed to restart'));
-    return { ...context, proxy, worker };
+  async function createProxiedContext() {
+    const proxy = await startDatabaseProxy(testDatabase.databaseUrl);
+    const database = await connectDatabase(proxy.databaseUrl, createLogger('silent'));
+    onTestFinished(() => database.destroy());
+    return { ...(await createWorkerContext({ database, databaseUrl: proxy.databaseUrl })), proxy };
   }
 
-  it('does not stop an idle worker', async () => {
-    const proxy = await connectThroughProxy(testDatabase.databaseUrl);
-    const { client, startTestWorker, listJobTasks } = await createWorkerContext(proxy);
+  async function startOutageDuringJobs() {
+    const context = await createProxiedContext();
+    await context.subscribeToLocations(10);
+    const { fetchEnsemble, resumeRequests } = context.pauseEnsembleRequests();
+    const worker = await context.startTestWorker();
+    await waitUntil(() => expect(fetchEnsemble).toHaveBeenCalledTimes(8));
+    await context.proxy.stopListening();
+    resumeRequests();
+    await waitUntil(() => expect(context.logLines.join('')).toContain('Job result was not recorded'));
+    return { ...context, worker };
+  }
+
+  it('makes an idle worker run its hourly tasks when PostgreSQL returns', async () => {
+    const { proxy, client, startTestWorker, listJobTasks } = await createProxiedContext();
     const worker = await startTestWorker();
     await waitUntil(async () => expect(await listJobTasks('all')).toEqual([]));
     await client.putSubscription();
-    proxy.startOutage();
+    await proxy.stopListening();
     await once(worker.events, 'worker:getJob:error');
 
-    proxy.endOutage();
-    await sql`select graphile_worker.add_job('queueAlertLocations')`.execute(testDatabase.database);
+    await proxy.resumeListening();
 
     await waitUntil(async () => expect(await client.getForecasts()).toHaveLength(1));
   });
 
-  it('delays an interrupted job until PostgreSQL returns', async () => {
-    const { proxy, client } = await startOutageDuringJob();
+  it('delays interrupted jobs until PostgreSQL returns', async () => {
+    const { proxy, client } = await startOutageDuringJobs();
 
-    proxy.endOutage();
+    await proxy.resumeListening();
 
-    await waitUntil(async () => expect(await client.getForecasts()).toHaveLength(1));
+    await waitUntil(async () => expect(await client.getForecasts()).toHaveLength(10));
   });
 
   it('does not prevent shutdown', async () => {
-    const { worker } = await startOutageDuringJob();
+    const { worker } = await startOutageDuringJobs();
 
     await expect(worker.stop()).resolves.toBeUndefined();
   });
 });
 
-it('repeats the jobs that a killed worker left locked', async () => {
-  const { client, clock, succeededTasks, startTestWorker, listJobTasks } = await createWorkerContext(testDatabase);
-  // The child process expires registrations by the system clock.
-  clock.nowMs = Date.now();
-  await client.putSubscription();
-  const unresponsiveUpstream = await startLoopbackServer(() => undefined);
-  onTestFinished(unresponsiveUpstream.close);
-  await testDatabase.database.transaction().execute(async (transaction) => {
-    await sql`lock table reports`.execute(transaction);
-    const env = { DATABASE_URL: testDatabase.databaseUrl, FORECAST_BASE_URL: unresponsiveUpstream.url };
-    const child = spawn(process.execPath, ['--import', 'tsx', 'server/worker.ts'], { env, stdio: 'ignore' });
-    await waitUntil(async () =>
-      expect(await listJobTasks('locked')).toEqual(['refreshAlertLocation', 'refreshCalibration']),
-    ).finally(() => child.kill('SIGKILL'));
-    await once(child, 'exit');
+describe('a killed worker', () => {
+  /** Kills a worker process while an upstream blocks its alert job, and a table lock its calibration job. */
+  async function killWorkerAfter(waitForLockedJobs: () => Promise<unknown>): Promise<void> {
+    const unresponsiveUpstream = await startLoopbackServer(() => undefined);
+    onTestFinished(unresponsiveUpstream.close);
+    const environment = { DATABASE_URL: testDatabase.databaseUrl, FORECAST_BASE_URL: unresponsiveUpstream.url };
+    await testDatabase.database.transaction().execute(async (transaction) => {
+      await sql`lock table reports`.execute(transaction);
+      const child = spawnEntry('server/worker.ts', environment);
+      await waitForLockedJobs();
+      child.kill('SIGKILL');
+      await once(child, 'exit');
+    });
+  }
+
+  it('does not block the next run of the jobs that it left locked', async () => {
+    const { client, clock, succeededTasks, startTestWorker, listJobTasks } = await createWorkerContext(testDatabase);
+    // The worker process expires registrations by the system clock.
+    clock.nowMs = Date.now();
+    await client.putSubscription();
+    const lockedTasks = ['refreshAlertLocation', 'refreshCalibration'];
+    await killWorkerAfter(() => waitUntil(async () => expect(await listJobTasks('locked')).toEqual(lockedTasks)));
+
+    await startTestWorker();
+
+    await waitUntil(() => expect(succeededTasks).toEqual(expect.arrayContaining(lockedTasks)));
+    expect(await client.getForecasts()).toHaveLength(1);
   });
-
-  await startTestWorker();
-
-  await waitUntil(() => expect(succeededTasks).toContain('refreshCalibration'));
-  await waitUntil(async () => expect(await client.getForecasts()).toHaveLength(1));
 });

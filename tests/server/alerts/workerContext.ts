@@ -24,7 +24,9 @@ export async function createWorkerContext(connection: Pick<TemporaryDatabase, 'd
     const worker = await startWorker(context.dependencies);
     worker.events.on('job:start', ({ job }) => startedTasks.push(job.task_identifier));
     worker.events.on('job:success', ({ job }) => succeededTasks.push(job.task_identifier));
-    onTestFinished(() => worker.stop());
+    let isStopped = false;
+    worker.events.on('stop', () => (isStopped = true));
+    onTestFinished(() => (isStopped ? undefined : worker.stop()));
     return worker;
   }
 
