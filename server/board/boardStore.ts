@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import type { BoardEntry } from '../../core/api/boardSchemas';
 import type { Mode } from '../../core/api/readingSchemas';
+import { roundCoordinates } from '../../core/geo/coordinates';
 import type { Database } from '../database/connectDatabase';
-import type { TownRow } from '../places/tables';
+import { getCellId } from './boardCells';
 
 export interface BoardValue {
   townId: number;
@@ -14,7 +16,7 @@ export interface StoredBoardValue extends BoardValue {
   fetchedAt: Date;
 }
 
-export type TownValue = Omit<TownRow, 'id' | 'population'> & Pick<BoardValue, 'mode' | 'value'>;
+export type RankedCell = Omit<BoardEntry, 'localTime'>;
 
 export interface HourVersion {
   /** Changes whenever a value of the hour is written or deleted. */
@@ -70,12 +72,13 @@ export async function getHourVersion(database: Database, hourStartMs: number): P
 }
 
 /** Lists an hour's estimates, then its Conditions scores, each by descending value and then population. */
-export function listRankedTowns(database: Database, hourStartMs: number): Promise<TownValue[]> {
-  return database
+export async function listRankedCells(database: Database, hourStartMs: number): Promise<RankedCell[]> {
+  const towns = await database
     .selectFrom('boardValues')
     .innerJoin('towns', 'towns.id', 'boardValues.townId')
-    .select(['name', 'region', 'lat', 'lon', 'timeZone', 'mode', 'value'])
+    .select(['name as label', 'region', 'lat', 'lon', 'timeZone', 'mode', 'value'])
     .where('hourStart', '=', new Date(hourStartMs))
     .orderBy(sql`mode = 'estimate' desc, value desc, population desc, id`)
     .execute();
+  return towns.map((town) => ({ ...town, ...roundCoordinates(town), cellId: getCellId(town) }));
 }

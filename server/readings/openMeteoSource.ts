@@ -9,6 +9,7 @@ import {
 import { formatIsoTime } from '../../core/time/durations';
 import type { ForecastSettings } from '../settings';
 import { getAttribution } from './attribution';
+import { createJsonReader, type ReadJson } from './jsonReader';
 import { parseForecastReply } from './parseForecastReply';
 
 const DETERMINISTIC_MODEL = 'icon_global';
@@ -17,6 +18,8 @@ interface Endpoint {
   baseUrl: string;
   path: string;
   model: string;
+  /** One per endpoint, so that the fallback does not queue behind ensemble bodies. */
+  readJson: ReadJson;
 }
 
 function createRequestUrl({ baseUrl, path, model }: Endpoint, { locations, startMs, endMs }: ForecastRequest): string {
@@ -51,7 +54,7 @@ export function createOpenMeteoSource(settings: ForecastSettings, fetch: Fetch):
       await Promise.allSettled([response.body?.cancel()]);
       throw new ForecastSourceError(`${route} returned status ${response.status}`, getRetryAfterMs(response.headers));
     }
-    const reply: unknown = await response.json().catch(() => {
+    const reply: unknown = await endpoint.readJson(response).catch(() => {
       throw new ForecastSourceError(`${route} returned truncated or invalid JSON`);
     });
     return parseForecastReply(reply, request.locations.length);
@@ -61,8 +64,14 @@ export function createOpenMeteoSource(settings: ForecastSettings, fetch: Fetch):
     baseUrl: FORECAST_ENSEMBLE_BASE_URL ?? FORECAST_BASE_URL,
     path: '/v1/ensemble',
     model: FORECAST_ENSEMBLE_MODEL,
+    readJson: createJsonReader(),
   };
-  const deterministicEndpoint = { baseUrl: FORECAST_BASE_URL, path: '/v1/forecast', model: DETERMINISTIC_MODEL };
+  const deterministicEndpoint = {
+    baseUrl: FORECAST_BASE_URL,
+    path: '/v1/forecast',
+    model: DETERMINISTIC_MODEL,
+    readJson: createJsonReader(),
+  };
   return {
     attribution: getAttribution([FORECAST_ENSEMBLE_MODEL, DETERMINISTIC_MODEL]),
     fetchEnsemble: (request) => fetchForecasts(ensembleEndpoint, request),

@@ -9,7 +9,9 @@ import type { Logger } from '../logger';
 
 const ESTIMATE_TTL_MS = 10 * MINUTE_MS;
 const FALLBACK_TTL_MS = 2 * MINUTE_MS;
-const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+
+/** About 3,500 readings. */
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 
 /** Holds readings as gzipped JSON, the form in which phones request them. */
 export interface ReadingCache {
@@ -33,8 +35,7 @@ function getTtlMs({ mode, utcOffsets }: Reading, nowMs: number): number {
 export function createReadingCache({ forecastSource, getNowMs, logger }: ReadingCacheDependencies): ReadingCache {
   const cache = new LRUCache<string, Buffer, ReadingLocation>({
     maxSize: MAX_CACHE_BYTES,
-    // zlib returns a view of a larger allocation, and the cache retains all of it.
-    sizeCalculation: (body) => body.buffer.byteLength,
+    sizeCalculation: (body) => body.byteLength,
     ttl: ESTIMATE_TTL_MS,
     ttlResolution: 0,
     perf: { now: getNowMs },
@@ -49,7 +50,8 @@ export function createReadingCache({ forecastSource, getNowMs, logger }: Reading
         onFailure: (failure) => logger.warn({ err: failure }, 'Forecast request failed'),
       });
       options.ttl = getTtlMs(reading, nowMs);
-      return gzipSync(JSON.stringify(reading));
+      // zlib returns a view of a 16 kB allocation; a copy lets the cache retain only the 5 kB in use.
+      return Buffer.from(new Uint8Array(gzipSync(JSON.stringify(reading))).buffer);
     },
   });
 

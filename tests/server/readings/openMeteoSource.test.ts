@@ -1,5 +1,5 @@
-import type { IncomingMessage } from 'node:http';
-import { expect, it, vi } from 'vitest';
+import type { IncomingMessage, RequestListener } from 'node:http';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { BERGEN, HILO } from '../../support/locations';
 import { createAdapter, createShowerHandler, startUpstream } from './readingSupport';
 
@@ -72,6 +72,23 @@ it('parses the object of a single location, matching series by member suffix', a
       ],
     },
   ]);
+});
+
+it('still reads a reply after aborting more stalled bodies than it reads at a time', async () => {
+  const handleRequest = vi.fn<RequestListener>((_request, response) => response.write('[{"hourly":'));
+  const fetchSpy = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => fetchSpy.mockRestore());
+  const source = createAdapter({ FORECAST_BASE_URL: await startUpstream(handleRequest) });
+  const controllers = Array.from({ length: 40 }, () => new AbortController());
+  const stalled = Promise.allSettled(controllers.map(({ signal }) => source.fetchEnsemble({ ...REQUEST, signal })));
+  await vi.waitFor(() => expect(fetchSpy).toHaveResolvedTimes(40), 20_000);
+  for (const controller of controllers) controller.abort();
+  await stalled;
+  handleRequest.mockImplementation(createShowerHandler());
+
+  const forecasts = await source.fetchEnsemble(REQUEST);
+
+  expect(forecasts).toHaveLength(2);
 });
 
 it('rejects with the Retry-After of a quota error', async () => {
