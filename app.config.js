@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
-const { API_URL, GOOGLE_MAPS_API_KEY, META_APP_ID } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const META_APP_ID = process.env.META_APP_ID;
 const APP_ID = process.env.APP_ID || 'app.sunshower';
 
 /** Adds the build settings to app.json. Expo sets NODE_ENV to "production" whenever it bundles a release. */

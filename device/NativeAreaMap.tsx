@@ -34,7 +34,7 @@ function getConeVertices(center: Coordinates, { bearing, halfWidth }: FacingCone
 
 /** react-native-maps with our tiles in place of the platform's base map. */
 export function NativeAreaMap(props: AreaMapProps): ReactNode {
-  const { center, points, betterPointIndex, cone, tileUrlTemplate, width, height, onPointPress } = props;
+  const { center, centerName, points, betterPointIndex, cone, tileUrlTemplate, width, height, onPointPress } = props;
   const colors = useColors();
   const colorScheme = use(ColorSchemeContext);
 
@@ -87,7 +87,7 @@ export function NativeAreaMap(props: AreaMapProps): ReactNode {
               onPress={() => onPointPress(point.pointIndex)}
             >
               <View collapsable={false} style={styles.marker}>
-                <AreaMarker point={point} isBetter={isBetter} />
+                <AreaMarker point={point} centerName={centerName} isBetter={isBetter} />
               </View>
             </Marker>
           );

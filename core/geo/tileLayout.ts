@@ -2,10 +2,11 @@ import { AREA_RADIUS_KM } from './areaPoints';
 import { getDestination, type Coordinates } from './coordinates';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, projectToWorld, TILE_SIZE_PX } from './webMercator';
 
-const NATIVE_TILE_SIZE = TILE_SIZE_PX / 2;
+/** Tiles are scaled by up to √2 either way from this size, which keeps their labels smaller than the markers. */
+const PREFERRED_TILE_SIZE = TILE_SIZE_PX * 0.44;
 
 /** Near the poles even the lowest zoom shrinks below this size, and the map goes without tiles. */
-const MIN_TILE_SIZE = NATIVE_TILE_SIZE / 3;
+const MIN_TILE_SIZE = PREFERRED_TILE_SIZE / 3;
 
 /** In points. */
 interface Viewport {
@@ -25,7 +26,7 @@ export interface PositionedTile {
 export function layOutTiles(center: Coordinates, { width, height, ringRadius }: Viewport): PositionedTile[] {
   const getRingY = (bearing: number): number => projectToWorld(getDestination(center, bearing, AREA_RADIUS_KM)).y;
   const worldSize = (2 * ringRadius) / (getRingY(180) - getRingY(0));
-  const z = Math.min(MAX_TILE_ZOOM, Math.max(MIN_TILE_ZOOM, Math.round(Math.log2(worldSize / NATIVE_TILE_SIZE))));
+  const z = Math.min(MAX_TILE_ZOOM, Math.max(MIN_TILE_ZOOM, Math.round(Math.log2(worldSize / PREFERRED_TILE_SIZE))));
   const tileCount = 2 ** z;
   // Whole points, so that neighbouring tiles meet without a seam.
   const size = Math.round(worldSize / tileCount);

@@ -11,6 +11,7 @@ export const homeStrings = {
   noRain: 'None',
   noWindow: 'No window today',
   zeroReasons: { noRain: 'Low sun, but no rain expected', tooCloudy: 'Rain, but too cloudy for the sun' },
+  directionOnly: 'The sun still shows the direction',
   backToNow: 'Back to now',
   temporaryPlace: 'Not saved',
   backToWorld: 'Back to World',

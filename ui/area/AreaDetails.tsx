@@ -16,7 +16,15 @@ import { useServices } from '../services';
 import { HourSelector } from './HourSelector';
 import { useAreaOutlook } from './useAreaOutlook';
 
-export function AreaDetails({ reading, nowMs }: { reading: Reading; nowMs: number }): ReactNode {
+export function AreaDetails({
+  placeName,
+  reading,
+  nowMs,
+}: {
+  placeName: string;
+  reading: Reading;
+  nowMs: number;
+}): ReactNode {
   const services = useServices();
   const width = useCardWidth();
   // Without tiles the native map shows a loading grid, and the static one a plain ground.
@@ -28,7 +36,7 @@ export function AreaDetails({ reading, nowMs }: { reading: Reading; nowMs: numbe
   return (
     <>
       <UnpaddedCard>
-        <AreaMap {...mapProps} width={width} height={width} />
+        <AreaMap {...mapProps} centerName={placeName} width={width} height={width} />
         <HourSelector reading={reading} selectedStart={selectedStart} nowMs={nowMs} onChange={setChosenStart} />
       </UnpaddedCard>
       <Touchable onPress={() => mapProps.onPointPress(mapProps.betterPointIndex ?? CENTER_POINT_INDEX)}>

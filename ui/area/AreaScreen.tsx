@@ -24,7 +24,7 @@ function AreaPage({ place }: PlacePageProps): ReactNode {
       <ForecastTitle place={place} title={commonStrings.tabs.area} subtitle={subtitle} />
       <ForecastNotice place={place} />
       {isLoading && <LoadingCard />}
-      {reading && currentInterval && <AreaDetails reading={reading} nowMs={nowMs} />}
+      {reading && currentInterval && <AreaDetails placeName={place.name} reading={reading} nowMs={nowMs} />}
     </TabScrollView>
   );
 }

@@ -24,7 +24,7 @@ export interface AreaSelection {
 }
 
 interface AreaOutlook {
-  mapProps: Omit<AreaMapProps, 'width' | 'height'>;
+  mapProps: Omit<AreaMapProps, 'centerName' | 'width' | 'height'>;
   distance: string;
   /** Where to go. */
   headline: string;

@@ -15,6 +15,7 @@ import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { getLevelColors } from './levelColors';
 import { useTimeFormat } from './useTimeFormat';
+import { ValueText } from './ValueText';
 
 const LABEL_WIDTH = 46;
 const MIN_BAR_HEIGHT = 4;
@@ -27,13 +28,12 @@ function BarLabel({ interval }: { interval: Interval }): ReactNode {
   const phase = getSunPhase(interval);
   if (phase !== 'low') return <Icon name={phase === 'down' ? 'moon' : 'sun'} size={16} color="secondary" />;
   return (
-    <AppText
-      variant={interval.mode === 'conditions' ? 'small' : 'control'}
+    <ValueText
+      chance={getChance(interval)}
+      variant="control"
       color={interval.value ? 'heading' : 'secondary'}
       maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-    >
-      {formatChance(getChance(interval))}
-    </AppText>
+    />
   );
 }
 

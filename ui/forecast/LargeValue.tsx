@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Chance } from '../../core/forecast/chance';
 import { forecastStrings } from '../../core/i18n/forecastStrings';
 import { VALUE_UNITS } from '../../core/i18n/formatValue';
+import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../primitives/AppText';
 import { Badge } from '../primitives/Badge';
 import { Row } from '../primitives/Row';
@@ -10,7 +11,7 @@ import { Row } from '../primitives/Row';
 /** The lead value, always with the tag that says what kind of value it is. */
 export function LargeValue({ value, mode }: Pick<Chance, 'value' | 'mode'>): ReactNode {
   const valueText = (
-    <AppText variant="value">
+    <AppText variant="value" style={styles.value}>
       {value}
       <AppText variant="value" style={mode === 'estimate' ? styles.percentUnit : styles.scoreUnit}>
         {VALUE_UNITS[mode]}
@@ -40,6 +41,7 @@ export function LargeValue({ value, mode }: Pick<Chance, 'value' | 'mode'>): Rea
 }
 
 const styles = StyleSheet.create({
+  value: { height: TEXT_STYLES.value.lineHeight },
   percentUnit: { fontSize: 36, letterSpacing: 0 },
   scoreUnit: { fontSize: 24, letterSpacing: 0 },
   estimateTag: { alignSelf: 'flex-end', marginBottom: 10 },

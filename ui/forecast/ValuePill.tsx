@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Chance } from '../../core/forecast/chance';
-import { formatChance } from '../../core/i18n/formatValue';
 import { useColors } from '../../theme/colorScheme';
 import { PILL_RADIUS } from '../../theme/metrics';
-import { AppText } from '../primitives/AppText';
 import { getLevelColors } from './levelColors';
+import { ValueText } from './ValueText';
 
 interface ValuePillProps {
   chance: Chance | null;
@@ -18,13 +17,7 @@ export function ValuePill({ chance, maxFontScale = 1.5, style }: ValuePillProps)
   const backgroundColor = useColors()[fill];
   return (
     <View style={[styles.pill, { backgroundColor }, style]}>
-      <AppText
-        variant={chance?.mode === 'conditions' ? 'small' : 'rowStrong'}
-        color={text}
-        maxFontSizeMultiplier={maxFontScale}
-      >
-        {formatChance(chance)}
-      </AppText>
+      <ValueText chance={chance} variant="rowStrong" color={text} maxFontSizeMultiplier={maxFontScale} />
     </View>
   );
 }

@@ -10,9 +10,9 @@ import { StaticAreaMap } from '../map/StaticAreaMap';
 import { AppText } from '../primitives/AppText';
 import { SummaryCard } from './SummaryCard';
 
-const MAP_HEIGHT = 232;
+const MAP_HEIGHT = 250;
 
-export function AreaSummary(selection: AreaSelection): ReactNode {
+export function AreaSummary({ placeName, ...selection }: AreaSelection & { placeName: string }): ReactNode {
   const { mapProps, distance, headline } = useAreaOutlook(selection);
   const width = useCardWidth() - 2 * CARD_PADDING;
   return (
@@ -22,7 +22,7 @@ export function AreaSummary(selection: AreaSelection): ReactNode {
       link={{ label: homeStrings.map, onPress: () => router.navigate('/area') }}
     >
       <View aria-hidden style={styles.map}>
-        <StaticAreaMap {...mapProps} width={width} height={MAP_HEIGHT} />
+        <StaticAreaMap {...mapProps} centerName={placeName} width={width} height={MAP_HEIGHT} />
       </View>
       <AppText variant="rowStrong">{headline}</AppText>
     </SummaryCard>

@@ -55,7 +55,7 @@ export function ChanceCard({ place }: PlacePageProps): ReactNode {
   const heading = forecast.isLoading
     ? commonStrings.loading
     : formatHeading(interval, forecast.pinnedInterval !== null);
-  const explanation = interval && formatExplanation(interval, place, forecast);
+  const explanation = formatExplanation(interval, place, forecast);
   const figures = listFigures(sun, interval, forecast);
   const description = joinPhrases(
     heading,
@@ -84,7 +84,13 @@ export function ChanceCard({ place }: PlacePageProps): ReactNode {
                 <AppText variant="label" color="accent">
                   {heading}
                 </AppText>
-                {chance ? <LargeValue {...chance} /> : <AppText variant="value">{MISSING_VALUE}</AppText>}
+                {chance ? (
+                  <LargeValue {...chance} />
+                ) : (
+                  <AppText variant="value" color="outline">
+                    {MISSING_VALUE}
+                  </AppText>
+                )}
               </>
             )}
           </View>

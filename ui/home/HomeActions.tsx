@@ -22,7 +22,7 @@ export function HomeActions({ place }: PlacePageProps): ReactNode {
   const canReport = useAppSelector((state) => selectCanReport(state, place));
 
   const primaryButton: ButtonProps = isTemporaryPlace(place)
-    ? { label: homeStrings.savePlace, icon: 'plus', onPress: () => dispatch(savePlace(place, reading)) }
+    ? { label: homeStrings.savePlace, onPress: () => dispatch(savePlace(place, reading)) }
     : { label: reportStrings.title, icon: 'eye', isDisabled: !canReport, onPress: () => router.navigate('/report') };
 
   return (

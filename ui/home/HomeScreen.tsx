@@ -40,7 +40,12 @@ function HomePage({ place }: PlacePageProps): ReactNode {
           {currentInterval.value === 0 && <BestOnEarthCard />}
           <TodaySummary reading={reading} nowMs={nowMs} />
           <MemberCard interval={pinnedInterval ?? currentInterval} />
-          <AreaSummary reading={reading} selectedStart={pinnedInterval?.start ?? null} nowMs={nowMs} />
+          <AreaSummary
+            placeName={place.name}
+            reading={reading}
+            selectedStart={pinnedInterval?.start ?? null}
+            nowMs={nowMs}
+          />
           <WeekSummary placeId={place.id} reading={reading} />
         </>
       )}

@@ -23,10 +23,11 @@ export function formatHeading(interval: Interval | null, isPinned: boolean): str
 
 /** The member count behind an estimate, or the reason for a zero. A Conditions score above 0 has neither. */
 export function formatExplanation(
-  interval: Interval,
+  interval: Interval | null,
   place: Coordinates,
-  { nowMs, timeFormat }: PlaceForecast,
+  { isLoading, nowMs, timeFormat }: PlaceForecast,
 ): string | null {
+  if (!interval || interval.value === null) return isLoading ? null : homeStrings.directionOnly;
   const { value, memberHits, memberTotal } = interval;
   if (memberHits && memberTotal) return homeStrings.formatMembers(memberHits, memberTotal);
   if (value !== 0) return null;

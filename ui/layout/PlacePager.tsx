@@ -6,6 +6,9 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectActivePlace, selectSavedPlaces } from '../../state/places/placeSelectors';
 import { useServices } from '../services';
 
+/** In pages. Covers the rounding of offsets to whole pixels. */
+const PAGE_TOLERANCE = 0.02;
+
 export interface PlacePageProps {
   place: Place;
 }
@@ -18,18 +21,23 @@ export function PlacePager({ Page }: { Page: ComponentType<PlacePageProps> }): R
   const activePlace = useAppSelector(selectActivePlace);
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const scrollViewRef = useRef<ScrollView>(null);
+  const isSwipingRef = useRef(false);
 
   const places = activePlace && isTemporaryPlace(activePlace) ? [activePlace] : savedPlaces;
   const activeIndex = places.findIndex(({ id }) => id === activePlace?.id);
 
   const scrollToActivePage = useCallback(() => {
-    scrollViewRef.current?.scrollTo({ x: activeIndex * width, animated: false });
+    if (!isSwipingRef.current) scrollViewRef.current?.scrollTo({ x: activeIndex * width, animated: false });
   }, [activeIndex, width]);
   useEffect(scrollToActivePage, [scrollToActivePage]);
 
   function selectVisiblePage({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const place = places[Math.round(nativeEvent.contentOffset.x / width)];
-    if (!place || place === activePlace) return;
+    const position = nativeEvent.contentOffset.x / width;
+    // Only a swipe passes between pages; scrollTo and layout changes jump from one page to another.
+    const wasSwiping = isSwipingRef.current;
+    isSwipingRef.current = Math.abs(position - Math.round(position)) > PAGE_TOLERANCE;
+    const place = places[Math.round(position)];
+    if (!(wasSwiping || isSwipingRef.current) || !place || place === activePlace) return;
     haptics.playSelection();
     dispatch(placeSelected(place.id));
   }
@@ -43,7 +51,8 @@ export function PlacePager({ Page }: { Page: ComponentType<PlacePageProps> }): R
       scrollEnabled={places.length > 1}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={scrollToActivePage}
-      onMomentumScrollEnd={selectVisiblePage}
+      onScroll={selectVisiblePage}
+      scrollEventThrottle={16}
     >
       {places.map((place, index) => (
         <View key={place.id} aria-hidden={index !== activeIndex} style={{ width }}>

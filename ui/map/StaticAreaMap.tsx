@@ -26,7 +26,7 @@ function createConePath({ bearing, halfWidth }: FacingCone, radius: number): str
 
 /** Our tiles as plain images, for Home's preview and wherever the native map is unavailable. */
 export function StaticAreaMap(props: AreaMapProps): ReactNode {
-  const { center, points, betterPointIndex, cone, tileUrlTemplate, width, height, onPointPress } = props;
+  const { center, centerName, points, betterPointIndex, cone, tileUrlTemplate, width, height, onPointPress } = props;
   const colors = useColors();
   const gradientId = useId();
   const ringRadius = getRingRadius(width, height);
@@ -58,7 +58,7 @@ export function StaticAreaMap(props: AreaMapProps): ReactNode {
             onPress={() => onPointPress(point.pointIndex)}
             style={[styles.marker, { left: x + (width - MARKER_WIDTH) / 2, top: y + (height - TOUCH_TARGET) / 2 }]}
           >
-            <AreaMarker point={point} isBetter={point.pointIndex === betterPointIndex} />
+            <AreaMarker point={point} centerName={centerName} isBetter={point.pointIndex === betterPointIndex} />
           </Touchable>
         );
       })}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: MARKER_WIDTH,
     height: TOUCH_TARGET,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
   },

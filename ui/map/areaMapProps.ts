@@ -9,6 +9,7 @@ export interface FacingCone {
 
 export interface AreaMapProps {
   center: Coordinates;
+  centerName: string;
   points: AreaPoint[];
   betterPointIndex: number | null;
   /** Null unless the sun is low. */

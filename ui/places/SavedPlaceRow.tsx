@@ -24,6 +24,7 @@ export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
   const dispatch = useAppDispatch();
   const { reading, currentInterval, nowMs, timeFormat } = usePlaceForecast(place);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
 
   const actions = [
     { name: 'rename', label: placeStrings.rename, icon: 'pencil', runAction: () => setIsRenaming(true) },
@@ -50,6 +51,7 @@ export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
   }
 
   function openPlace(): void {
+    if (isSwipedOpen) return;
     dispatch(placeSelected(place.id));
     showHome();
   }
@@ -58,6 +60,8 @@ export function SavedPlaceRow({ place }: { place: Place }): ReactNode {
     <>
       <Swipeable
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwipedOpen(true)}
+        onSwipeableClose={() => setIsSwipedOpen(false)}
         childrenContainerStyle={styles.row}
         renderRightActions={(_progress, _translation, swipeable) => (
           <View style={styles.actions}>{renderActions(swipeable)}</View>

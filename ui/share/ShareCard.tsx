@@ -22,6 +22,8 @@ import { SkyDiagram } from '../sky/SkyDiagram';
 /** In points: a third of the image's 1080 × 1920 pixels. */
 export const SHARE_CARD_SIZE = { width: 360, height: 640 };
 
+const MAX_LARGE_HEADLINE_LENGTH = 35;
+
 /** Keeps white text above 4.5:1 on a white photo. */
 const SCRIM_COLORS = [`${SKY_COLORS.ground}E6`, `${SKY_COLORS.ground}B3`, `${SKY_COLORS.ground}00`] as const;
 
@@ -43,6 +45,7 @@ export function ShareCard({
   const { directionFormat } = useAppSelector(selectDisplayFormat);
   const { date, time } = useObservedTime(report);
   const { id, shownValue, mode, card } = report;
+  const headline = shareStrings.formatHeadline(showsPlace ? card.placeName : null, card.isNearPlace);
   const figures = [
     { label: forecastStrings.modes[mode], value: formatChance({ value: shownValue, mode }) },
     ...(card.sun
@@ -71,8 +74,8 @@ export function ShareCard({
             <CardText variant="label" color="accent">
               {formatDateAndYear(date)}
             </CardText>
-            <CardText variant="display" numberOfLines={3}>
-              {shareStrings.formatHeadline(showsPlace ? card.placeName : null, card.isNearPlace)}
+            <CardText variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'title' : 'display'} numberOfLines={4}>
+              {headline}
             </CardText>
           </View>
         </SkyGradient>

@@ -23,7 +23,7 @@ export function SkyBanner({ title, message, hasBow }: { title: string; message: 
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        <AppText variant="row" color="body" isCentered>
+        <AppText variant="row" color="body" isCentered style={styles.message}>
           {message}
         </AppText>
       </SkyGradient>
@@ -31,4 +31,7 @@ export function SkyBanner({ title, message, hasBow }: { title: string; message: 
   );
 }
 
-const styles = StyleSheet.create({ sky: { gap: 6, paddingHorizontal: 20, paddingTop: 26 } });
+const styles = StyleSheet.create({
+  sky: { gap: 6, paddingHorizontal: 20, paddingTop: 26 },
+  message: { paddingHorizontal: 32 },
+});
