@@ -3,6 +3,7 @@ import type { Board } from '../../core/api/boardSchemas';
 import { readingQuerySchema } from '../../core/api/readingSchemas';
 import type { Calibration } from '../../core/api/reportSchemas';
 import { loadReading } from '../../core/forecast/loadReading';
+import { formatIsoTime } from '../../core/time/durations';
 import { createFakeForecast } from '../../dev/fakeForecast';
 import { SCENARIO_PATH } from '../../dev/scenario';
 import { NOW_MS } from '../support/locations';
@@ -45,7 +46,7 @@ export async function openScreenState(page: Page, state: ScreenState, hourCycle:
     nowMs = NOW_MS,
     isOffline,
     readingReply = {},
-    boardReply = createBoardFixture(),
+    boardReply = createBoardFixture({ fetchedAt: formatIsoTime(nowMs) }),
     calibrationReply,
   } = state;
   const clockOffsetMs = nowMs - Date.now();
