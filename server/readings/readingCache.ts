@@ -1,4 +1,3 @@
-import { gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { Reading, ReadingLocation } from '../../core/api/readingSchemas';
 import { loadReading } from '../../core/forecast/loadReading';
@@ -6,6 +5,7 @@ import type { ForecastSource } from '../../core/sources/forecastSource';
 import { MINUTE_MS } from '../../core/time/durations';
 import { getLocalDate, getLocalDayRange } from '../../core/time/localTime';
 import type { Logger } from '../logger';
+import { compressReading } from './compressReading';
 
 const ESTIMATE_TTL_MS = 10 * MINUTE_MS;
 const FALLBACK_TTL_MS = 2 * MINUTE_MS;
@@ -50,8 +50,7 @@ export function createReadingCache({ forecastSource, getNowMs, logger }: Reading
         onFailure: (failure) => logger.warn({ err: failure }, 'Forecast request failed'),
       });
       options.ttl = getTtlMs(reading, nowMs);
-      // zlib returns a view of a 16 kB allocation; a copy lets the cache retain only the 5 kB in use.
-      return Buffer.from(new Uint8Array(gzipSync(JSON.stringify(reading))).buffer);
+      return compressReading(JSON.stringify(reading));
     },
   });
 
