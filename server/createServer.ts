@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, {
@@ -64,12 +63,19 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   endKeepAliveOnClose(server);
+  // Places and searches must not outlast "Clear all data" in the phone's HTTP cache. Tiles override this.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
 
   await server.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
-  await server.register(etag, { weak: true });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(swagger, {
-    openapi: { info: { title: 'Sunshower API', version } },
+    openapi: {
+      info: { title: 'Sunshower API', version },
+      components: { securitySchemes: { alertToken: { type: 'http', scheme: 'bearer' } } },
+    },
     transform: jsonSchemaTransform,
   });
 

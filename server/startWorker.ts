@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   Logger as QueueLogger,
   makeWorkerUtils,
@@ -8,6 +7,7 @@ import {
   type WorkerEvents,
   type WorkerUtils,
 } from 'graphile-worker';
+import { setImmediate } from 'node:timers/promises';
 import { createAlertJob } from './alerts/alertJob';
 import { createBoardJob } from './board/boardJob';
 import { createPool, isDatabaseUnavailable } from './database/connectDatabase';

@@ -23,6 +23,8 @@ export async function listAlertForecasts(database: Database, tokenHash: Buffer):
     .innerJoin('alertForecasts as forecast', (join) => join.on(HAS_EQUAL_INPUTS))
     .select(['placeId', 'forecast.lat', 'forecast.lon', 'forecast.threshold', 'fetchedAt', 'utcOffsets', 'windows'])
     .where('tokenHash', '=', tokenHash)
+    // An older forecast would reveal that another token subscribes to the same location.
+    .whereRef('fetchedAt', '>=', sql`date_trunc('second', subscription.updated_at)`)
     .orderBy('placeId')
     .execute();
   return rows.map((row) => ({ ...row, fetchedAt: formatIsoTime(row.fetchedAt.getTime()) }));

@@ -14,7 +14,7 @@ import { getTokenHash, requireBearerToken, sendUnauthorized } from './authentica
 import { createRegistration, deleteRegistration } from './registrations';
 import { deleteSubscription, storeSubscription } from './subscriptions';
 
-function registerAuthenticatedRoutes(scope: FastifyInstance, { database }: ServerDependencies): void {
+function registerAuthenticatedRoutes(scope: FastifyInstance, { database, getNowMs }: ServerDependencies): void {
   scope.delete(
     '/alerts/registration',
     {
@@ -41,7 +41,7 @@ function registerAuthenticatedRoutes(scope: FastifyInstance, { database }: Serve
     },
     async (request, reply) => {
       const key = { tokenHash: getTokenHash(request), placeId: request.params.placeId };
-      const result = await storeSubscription(database, key, request.body);
+      const result = await storeSubscription(database, key, { ...request.body, updatedAt: new Date(getNowMs()) });
       if (result === 'notRegistered') return sendUnauthorized(reply);
       if (result === 'limitReached') {
         return reply.status(409).send({ message: `A token can have at most ${MAX_SAVED_PLACES} subscriptions` });
@@ -73,11 +73,7 @@ function registerAuthenticatedRoutes(scope: FastifyInstance, { database }: Serve
         response: { 200: alertForecastsSchema, 401: errorReplySchema },
       },
     },
-    (request, reply) => {
-      // The reply lists saved places, which must not remain in an HTTP cache after "Clear all data".
-      reply.header('cache-control', 'no-store');
-      return listAlertForecasts(database, getTokenHash(request));
-    },
+    (request) => listAlertForecasts(database, getTokenHash(request)),
   );
 }
 

@@ -1,6 +1,4 @@
-import type { SwaggerTransform } from '@fastify/swagger';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ServerDependencies } from '../dependencies';
 import { hashToken, renewRegistration } from './registrations';
 
@@ -11,23 +9,12 @@ export function sendUnauthorized(reply: FastifyReply): FastifyReply {
   return reply.status(401).header('www-authenticate', 'Bearer').send({ message: 'Bearer token is missing or unknown' });
 }
 
-/** Declares the bearer scheme in the OpenAPI document, and marks the route as requiring it. */
-const documentBearerToken: SwaggerTransform = (route) => {
-  if ('openapiObject' in route) {
-    route.openapiObject.components = {
-      ...route.openapiObject.components,
-      securitySchemes: { alertToken: { type: 'http', scheme: 'bearer' } },
-    };
-  }
-  return jsonSchemaTransform({ ...route, schema: { ...route.schema, security: [{ alertToken: [] }] } });
-};
-
 /** Makes every route of `scope` require a registered bearer token. Each accepted request renews the registration. */
 export function requireBearerToken(scope: FastifyInstance, { database, getNowMs }: ServerDependencies): void {
   scope.decorateRequest(TOKEN_HASH_DECORATOR, null);
 
   scope.addHook('onRoute', (route) => {
-    route.config = { ...route.config, swaggerTransform: documentBearerToken };
+    route.schema = { ...route.schema, security: [{ alertToken: [] }] };
   });
 
   // An onRequest hook would query the database before the rate limit applies.

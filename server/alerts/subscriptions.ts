@@ -9,7 +9,7 @@ type StoreSubscriptionResult = 'stored' | 'limitReached' | 'notRegistered';
 export function storeSubscription(
   database: Database,
   { tokenHash, placeId }: SubscriptionKey,
-  subscription: Subscription,
+  subscription: Subscription & { updatedAt: Date },
 ): Promise<StoreSubscriptionResult> {
   return database.transaction().execute(async (transaction) => {
     // The row lock serializes one token's requests, so the count below holds until the commit.

@@ -25,6 +25,6 @@ interface ForecastRow extends Subscription {
 
 export interface AlertTables {
   alertRegistrations: RegistrationRow;
-  alertSubscriptions: SubscriptionKey & Subscription;
+  alertSubscriptions: SubscriptionKey & Subscription & { updatedAt: Date };
   alertForecasts: ForecastRow;
 }

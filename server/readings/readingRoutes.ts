@@ -1,5 +1,5 @@
-import { gunzipSync } from 'node:zlib';
 import type { FastifyInstance } from 'fastify';
+import { gunzipSync } from 'node:zlib';
 import { errorReplySchema } from '../../core/api/commonSchemas';
 import { readingQuerySchema, readingSchema, type ReadingLocation } from '../../core/api/readingSchemas';
 import { roundCoordinates } from '../../core/geo/coordinates';

@@ -1,6 +1,6 @@
-import { deserialize } from 'node:v8';
 import { createCanvas, PngFilter } from '@napi-rs/canvas';
 import { LRUCache } from 'lru-cache';
+import { deserialize } from 'node:v8';
 import pLimit from 'p-limit';
 import { MIN_TILE_ZOOM, TILE_SIZE_PX } from '../../core/geo/webMercator';
 import { EMPTY_CELL, getCellKey, type Cell, type TileAddress } from './cells';

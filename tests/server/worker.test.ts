@@ -1,13 +1,13 @@
-import { once } from 'node:events';
 import { sql } from 'kysely';
+import { once } from 'node:events';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/databases';
 import { startLoopbackServer } from '../../dev/fakeForecastServer';
 import { connectDatabase } from '../../server/database/connectDatabase';
 import { createLogger } from '../../server/logger';
+import { startDatabaseProxy } from '../support/databaseProxy';
+import { spawnEntry } from '../support/entryProcess';
 import { createWorkerContext, waitUntil } from './alerts/workerContext';
-import { startDatabaseProxy } from './api/databaseProxy';
-import { spawnEntry } from './api/entryProcess';
 
 const HOURLY_TASKS = ['deleteFailedJobs', 'queueAlertLocations', 'refreshBoard', 'refreshCalibration'];
 

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lon double precision not null,
       time_zone text not null,
       threshold smallint not null,
+      updated_at timestamptz not null,
       primary key (token_hash, place_id)
     );
     create index alert_subscriptions_inputs_index on alert_subscriptions (lat, lon, time_zone, threshold);

@@ -1,5 +1,5 @@
-import { MAX_RESULT_COUNT } from '../selectResults';
 import { createSearchKeys, splitIntoWords } from '../searchKeys';
+import { MAX_RESULT_COUNT } from '../selectResults';
 import type { RegionNameRow, TownNameRow } from '../tables';
 import type { Region, TownWithRegion } from './regions';
 

@@ -46,6 +46,18 @@ describe('refresh', () => {
     expect(await client.getForecasts()).toMatchObject([{ fetchedAt: '2027-04-12T15:55:00Z' }]);
   });
 
+  it("does not reveal another token's subscription through its windows", async () => {
+    const { server, client, clock, runAlertJob } = await createAlertJobContext(testDatabase);
+    await client.putSubscription();
+    await runAlertJob();
+    clock.nowMs += MINUTE_MS;
+    const otherClient = await registerAlertClient(server);
+
+    await otherClient.putSubscription();
+
+    expect(await otherClient.getForecasts()).toEqual([]);
+  });
+
   it('removes a window when the forecast drops', async () => {
     const { client, clock, forecastSource, runAlertJob } = await createAlertJobContext(testDatabase);
     await client.putSubscription();

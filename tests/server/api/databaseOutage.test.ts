@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { connectDatabase } from '../../../server/database/connectDatabase';
 import { createLogger } from '../../../server/logger';
+import { startDatabaseProxy } from '../../support/databaseProxy';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
 import { BERGEN_READING_PATH } from '../readings/readingSupport';
-import { startDatabaseProxy } from './databaseProxy';
 
 const testDatabase = await createTestDatabase();
 

@@ -1,12 +1,12 @@
+import { sql } from 'kysely';
 import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase, getDatabaseUrl } from '../../../dev/databases';
+import { spawnEntry } from '../../support/entryProcess';
 import { createTestDatabase } from '../../support/testServer';
 import { BERGEN_READING_PATH, createShowerHandler, startUpstream } from '../readings/readingSupport';
-import { spawnEntry } from './entryProcess';
 
 const { databaseUrl } = await createTestDatabase();
 

@@ -2,8 +2,8 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { createFakeForecast } from '../../../dev/fakeForecast';
 import { createUpstreamBody, startLoopbackServer } from '../../../dev/fakeForecastServer';
 import { createFixedMembers } from '../../../dev/sampleWeather';
+import { spawnEntry } from '../../support/entryProcess';
 import { createTestDatabase } from '../../support/testServer';
-import { spawnEntry } from '../api/entryProcess';
 import { createTestBoard, createTownGrid } from './boardSupport';
 
 const testDatabase = await createTestDatabase();

@@ -51,13 +51,12 @@ it.each(['identity', 'br', 'gzip;q=0, identity'])('sends plain JSON for Accept-E
   expect(response.json().lat).toBe(60.39);
 });
 
-it('answers 304 to a matching ETag', async () => {
+it("keeps a reading out of the phone's HTTP cache", async () => {
   const { server } = await createTestServer(testDatabase);
-  const { etag } = (await server.inject(BERGEN_READING_PATH)).headers;
 
-  const response = await server.inject({ url: BERGEN_READING_PATH, headers: { 'if-none-match': etag } });
+  const response = await server.inject(BERGEN_READING_PATH);
 
-  expect(response.statusCode).toBe(304);
+  expect(response.headers['cache-control']).toBe('no-store');
 });
 
 it.each([

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import type { ReportPayload } from '../../../core/api/reportSchemas';
 
 /** Has a new `id` and a new `installId`. */

@@ -1,7 +1,7 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { afterAll } from 'vitest';
 import { buildCells, type MapFeatures } from '../../../server/tiles/preparation/buildCells';
 import { writeTileData } from '../../../server/tiles/tileDataFile';

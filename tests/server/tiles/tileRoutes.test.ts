@@ -1,5 +1,5 @@
-import { join } from 'node:path';
 import { loadImage } from '@napi-rs/canvas';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
 import { createTestDirectory, readColors, writeTileDataFixture } from './tileFixtures';
@@ -77,7 +77,7 @@ describe('GET /tiles/:theme/:z/:x/:y.png without tile data', () => {
 
     const response = await server.inject(TILE_PATH);
 
-    expect([response.statusCode, response.headers['cache-control']]).toEqual([503, undefined]);
+    expect([response.statusCode, response.headers['cache-control']]).toEqual([503, 'no-store']);
   });
 
   it('logs the setting and the command that fix it', async () => {
