@@ -1,8 +1,8 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { runExpo } from './runExpo';
+import { findBundleFile, runExpo } from './expoCli';
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'sunshower-export-'));
 
@@ -10,16 +10,10 @@ beforeAll(() => runExpo(['export', '--source-maps', '--output-dir', outputDirect
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  function findBundleFile(extension: string): string {
-    const directory = join(outputDirectory, '_expo/static/js', platform);
-    return join(
-      directory,
-      readdirSync(directory).find((file) => file.endsWith(extension))!,
-    );
-  }
-
   it('holds only the directories of the app', () => {
-    const { sources } = JSON.parse(readFileSync(findBundleFile('.map'), 'utf8')) as { sources: string[] };
+    const { sources } = JSON.parse(readFileSync(findBundleFile(outputDirectory, platform, '.map'), 'utf8')) as {
+      sources: string[];
+    };
 
     const directories = new Set(sources.flatMap((source) => /^\/([\w-]+)\//.exec(source)?.[1] ?? []));
 
@@ -27,7 +21,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   it('is at most 5.5 MB of Hermes bytecode', () => {
-    expect(statSync(findBundleFile('.hbc')).size).toBeLessThanOrEqual(5_500_000);
+    expect(statSync(findBundleFile(outputDirectory, platform, '.hbc')).size).toBeLessThanOrEqual(5_500_000);
   });
 });
 

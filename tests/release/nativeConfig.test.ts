@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { runExpo } from './runExpo';
+import { runExpo } from './expoCli';
 
 const config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
 const { infoPlist } = config._internal.modResults.ios;
