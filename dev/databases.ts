@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { connectDatabase, type Database } from '../server/database/connectDatabase';
 import { migrateDatabase } from '../server/database/migrateDatabase';
 import { createLogger } from '../server/logger';

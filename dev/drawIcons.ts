@@ -1,6 +1,6 @@
 // Usage: npm run icons. Redraws the images in assets/.
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { SKY_COLORS } from '../theme/colors';
 
 const [violet, blue, , green, yellow, , red] = SKY_COLORS.spectrum;

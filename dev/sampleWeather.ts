@@ -50,7 +50,8 @@ export const getSampleWeather: WeatherModel = ({ lat, lon }, timeMs) => {
   const meanCelsius = 36 * Math.cos(toRadians(lat)) - 8 - 6 * winterFactor;
 
   return Array.from({ length: MEMBER_COUNT }, (_, memberIndex) => {
-    const rainExcess = rainProbability - hashToUnitRange(hour * MEMBER_COUNT + memberIndex);
+    // Member 0 is also the deterministic forecast, so it takes the median outcome.
+    const rainExcess = rainProbability - (memberIndex === 0 ? 0.5 : hashToUnitRange(hour * MEMBER_COUNT + memberIndex));
     const spread = hashToUnitRange(-Math.floor(hour / 6) * MEMBER_COUNT - memberIndex) - 0.5;
     return {
       precipitationMm: rainExcess > 0 ? roundToTenth(0.2 + 2 * rainExcess) : 0,

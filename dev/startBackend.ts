@@ -44,6 +44,7 @@ export async function startBackend(): Promise<{ port: number; stopBackend: () =>
     scenario = body;
     fakeForecast.mode = scenario.forecast;
     readingCache.clear();
+    await database.deleteFrom('boardValues').execute();
     await worker.addJob('refreshBoard', {});
     return scenario;
   });

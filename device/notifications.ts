@@ -49,6 +49,8 @@ export function createNotificationCenter(): NotificationCenter {
     },
     listScheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toLocalNotification),
     async scheduleNotification({ id, title, body, placeId, fireAtMs }) {
+      // On Android an immediate notification would leave the alarm of an earlier one with the same id.
+      await Notifications.cancelScheduledNotificationAsync(id);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { placeId, fireAtMs } },

@@ -5,7 +5,7 @@ import { planAlerts } from '../../core/alerts/planAlerts';
 import type { Clock } from '../../core/sources/deviceSources';
 import type { LocalNotification } from '../../core/sources/notificationCenter';
 import { formatIsoTime } from '../../core/time/durations';
-import { deviceChanged, selectNowMs } from '../device/deviceSlice';
+import { clockRead, deviceChanged, selectNowMs } from '../device/deviceSlice';
 import { selectPlace } from '../places/placeSelectors';
 import { selectDisplayFormat } from '../settings/settingsSelectors';
 import { selectQuietHours } from '../settings/settingsSlice';
@@ -64,7 +64,8 @@ export function reconcileAlerts(): AppThunk<Promise<void>> {
     queues.alerts(async () => {
       const hasNotificationPermission = await notifications.hasPermission();
       const scheduled = await notifications.listScheduled();
-      dispatch(deviceChanged({ hasNotificationPermission, nowMs: clock.getNowMs() }));
+      dispatch(deviceChanged({ hasNotificationPermission }));
+      dispatch(clockRead(clock.getNowMs()));
 
       const schedule = createAlertSchedule(getState(), clock);
       if (JSON.stringify(schedule.log) !== JSON.stringify(getState().alerts.log)) {

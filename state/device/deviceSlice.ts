@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Locale } from '../../core/sources/deviceSources';
+import { floorToMinute } from '../../core/time/durations';
 
 /** Mirrors the phone's state, so that selectors stay pure. Not persisted. */
 interface DeviceState {
@@ -22,8 +23,12 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
-    deviceChanged(state, { payload }: PayloadAction<Partial<DeviceState>>) {
+    deviceChanged(state, { payload }: PayloadAction<Partial<Omit<DeviceState, 'nowMs'>>>) {
       Object.assign(state, payload);
+    },
+    /** Keeps whole minutes, so that screens render at most once a minute for the clock. */
+    clockRead(state, { payload: timeMs }: PayloadAction<number>) {
+      state.nowMs = floorToMinute(timeMs);
     },
   },
   selectors: {
@@ -33,5 +38,5 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { deviceChanged } = deviceSlice.actions;
+export const { deviceChanged, clockRead } = deviceSlice.actions;
 export const { selectNowMs, selectIsOnline, selectStorageStatus } = deviceSlice.selectors;

@@ -5,11 +5,12 @@ import { labelDevicePlace } from '../places/locateDevice';
 import { refreshActiveReadingIfDue, refreshAllReadings } from '../readings/refreshReadings';
 import { sendPendingReports } from '../reports/sendPendingReports';
 import type { AppThunk } from '../types';
-import { deviceChanged, selectIsOnline } from './deviceSlice';
+import { clockRead, deviceChanged, selectIsOnline } from './deviceSlice';
 
 export function readClockAndLocale(): AppThunk {
   return (dispatch, _getState, { clock, getLocale }) => {
-    dispatch(deviceChanged({ nowMs: clock.getNowMs(), locale: getLocale() }));
+    dispatch(clockRead(clock.getNowMs()));
+    dispatch(deviceChanged({ locale: getLocale() }));
   };
 }
 
@@ -40,7 +41,7 @@ function startClock(): AppThunk<Unsubscribe> {
 
     function handleTick(): void {
       timer = scheduleTick();
-      dispatch(deviceChanged({ nowMs: clock.getNowMs() }));
+      dispatch(clockRead(clock.getNowMs()));
       void dispatch(refreshActiveReadingIfDue());
       void dispatch(sendPendingReports());
     }

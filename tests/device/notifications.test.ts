@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -36,6 +37,12 @@ it('uses an immediate trigger for a time that iOS would reject', async () => {
   const { request } = await scheduleAfter(500);
 
   expect(request.trigger).toEqual({ channelId: 'alerts' });
+});
+
+it('cancels the earlier alarm of a notification that is now due', async () => {
+  await scheduleAfter(0);
+
+  expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('alert');
 });
 
 it('lists a scheduled notification as it was given', async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import type { Place } from '../../core/places/place';
 import { HOUR_MS } from '../../core/time/durations';
-import { createStore } from '../../state/createStore';
 import { setAlertEnabled } from '../../state/alerts/alertThunks';
+import { createStore } from '../../state/createStore';
 import { locateDevice } from '../../state/places/locateDevice';
 import { deletePlace } from '../../state/places/placeThunks';
 import { advanceTime, launchStore } from '../support/launchStore';

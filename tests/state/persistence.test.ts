@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createStore } from '../../state/createStore';
 import { savePlace } from '../../state/places/placeThunks';
 import { selectCurrentInterval } from '../../state/readings/readingSelectors';
@@ -91,6 +91,7 @@ it('shows a failed write', async () => {
   const services = createServices();
   const store = await launchStore(services);
   services.storage.setItem = () => Promise.reject(new Error('Disk is full'));
+  onTestFinished(vi.spyOn(console, 'error').mockReturnValue().mockRestore);
 
   store.dispatch(savePlace(HILO));
   await advanceTime();

@@ -7,10 +7,10 @@ import { useAppSelector } from '../../state/hooks';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useCardWidth } from '../layout/useCardWidth';
 import { StaticAreaMap } from '../map/StaticAreaMap';
-import { AppText } from '../primitives/AppText';
 import { Card, UnpaddedCard } from '../primitives/Card';
 import { IconDisc } from '../primitives/IconDisc';
 import { Chevron } from '../primitives/ListRow';
+import { TitledText } from '../primitives/TextBlocks';
 import { Touchable } from '../primitives/Touchable';
 import { useServices } from '../services';
 import { HourSelector } from './HourSelector';
@@ -43,10 +43,7 @@ export function AreaDetails({
         <Card style={styles.advice}>
           <IconDisc icon="mapPin" size={44} />
           <View style={styles.adviceText}>
-            <AppText variant="bodyStrong">{headline}</AppText>
-            <AppText variant="caption" color="secondary">
-              {advice}
-            </AppText>
+            <TitledText title={headline} detail={advice} />
           </View>
           <Chevron />
         </Card>

@@ -35,7 +35,7 @@ export function BowFacts({ sun }: { sun: SunGeometry }): ReactNode {
             <Icon name={icon} />
             <AppText variant="rowMedium">{label}</AppText>
           </Row>
-          <AppText variant="row" color="body">
+          <AppText variant="row" color="body" style={styles.value}>
             {value}
           </AppText>
         </Row>
@@ -44,4 +44,7 @@ export function BowFacts({ sun }: { sun: SunGeometry }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fact: { paddingHorizontal: CARD_PADDING, paddingVertical: 13 } });
+const styles = StyleSheet.create({
+  fact: { paddingHorizontal: CARD_PADDING, paddingVertical: 13 },
+  value: { marginLeft: 'auto' },
+});

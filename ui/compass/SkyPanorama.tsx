@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -5,7 +6,6 @@ import type { SunGeometry } from '../../core/forecast/sunGeometry';
 import { SKY_COLORS } from '../../theme/colors';
 import { CompassRuler, RULER_HEIGHT } from '../sky/CompassRuler';
 import { PRIMARY_BAND, SECONDARY_BAND, SkyDiagram } from '../sky/SkyDiagram';
-import { LinearGradient } from 'expo-linear-gradient';
 
 const VISIBLE_DEGREES = 92;
 

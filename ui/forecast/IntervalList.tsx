@@ -25,6 +25,8 @@ export function IntervalList({ place, intervals, canPin = true, footer, ...layou
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { reading, currentInterval, pinnedInterval, timeFormat } = usePlaceForecast(place);
+  const hasLongTimes =
+    !timeFormat.is24Hour && timeFormat.utcOffsets.some(({ offsetMinutes }) => offsetMinutes % 60 !== 0);
 
   const pinInterval = useCallback(
     ({ start }: Interval, isCurrent: boolean) => {
@@ -41,6 +43,7 @@ export function IntervalList({ place, intervals, canPin = true, footer, ...layou
       <IntervalRow
         interval={interval}
         time={isCurrent ? commonStrings.now : formatShortTime(Date.parse(interval.start), timeFormat)}
+        hasLongTimes={hasLongTimes}
         isCurrent={isCurrent}
         isPinned={canPin && interval.start === pinnedInterval?.start}
         onPress={canPin ? pinInterval : undefined}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Interval } from '../../core/api/readingSchemas';
 import { getChance } from '../../core/forecast/chance';
 import { getSunPhase } from '../../core/forecast/sunGeometry';
@@ -16,9 +16,13 @@ import { Touchable } from '../primitives/Touchable';
 import { FaceDirection } from './FaceDirection';
 import { ValuePill } from './ValuePill';
 
+const MAX_FONT_SCALE = 1.3;
+
 interface IntervalRowProps {
   interval: Interval;
   time: string;
+  /** True for times such as "12:45 PM". */
+  hasLongTimes: boolean;
   isCurrent: boolean;
   isPinned: boolean;
   onPress?: (interval: Interval, isCurrent: boolean) => void;
@@ -27,12 +31,14 @@ interface IntervalRowProps {
 export const IntervalRow = memo(function IntervalRow({
   interval,
   time,
+  hasLongTimes,
   isCurrent,
   isPinned,
   onPress,
 }: IntervalRowProps): ReactNode {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact() || hasLongTimes;
+  const timeWidth = (hasLongTimes ? 68 : 47) * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const chance = getChance(interval);
   const phase = getSunPhase(interval);
   const sunColor = phase === 'down' ? 'secondary' : 'sun';
@@ -56,10 +62,10 @@ export const IntervalRow = memo(function IntervalRow({
       style={[styles.row, isCurrent && styles.currentRow]}
     >
       <View style={styles.pin}>{isPinned && <Icon name="pin" size={12} weight="fill" />}</View>
-      <AppText variant="rowStrong" maxFontSizeMultiplier={1.5} style={styles.time}>
+      <AppText variant="rowStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ minWidth: timeWidth }}>
         {time}
       </AppText>
-      <ValuePill chance={chance} />
+      <ValuePill chance={chance} maxFontScale={MAX_FONT_SCALE} />
       <View style={[styles.sun, !isCompact && styles.inlineSun]}>
         <Row gap={3} style={styles.elevation}>
           <Icon name={phase === 'down' ? 'moon' : 'sun'} size={15} color={sunColor} weight="fill" />
@@ -77,7 +83,7 @@ export const IntervalRow = memo(function IntervalRow({
       </View>
       {chance?.rain && <Icon name="rain" size={21} weight="fill" />}
       {chance?.rain === false && (
-        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {forecastStrings.dry}
         </AppText>
       )}
@@ -96,7 +102,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   currentRow: { backgroundColor: colors.selected },
   pin: { position: 'absolute', left: 3 },
-  time: { minWidth: 47 },
   sun: { flex: 1, flexDirection: 'column-reverse' },
   inlineSun: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   elevation: { minWidth: 48 },

@@ -23,6 +23,10 @@ const MAX_POINTS_PER_DEGREE = 4.1;
 /** The room between the text and the horizon, which the primary bow never exceeds. */
 const BOW_HEIGHT = 106;
 
+// The small dial ends above the value's tag, which may therefore pass beneath it.
+const REGULAR_DIAL = { size: 94, clearance: 94 };
+const COMPACT_DIAL = { size: 60, clearance: 42 };
+
 function getBowOpacity(chance: Chance | null): number {
   return chance && isRainbowPossible(chance) ? Math.min(1, 0.35 + chance.value / 75) : 0;
 }
@@ -40,7 +44,7 @@ function ValueSkeleton(): ReactNode {
 export function ChanceCard({ place }: PlacePageProps): ReactNode {
   const forecast = usePlaceForecast(place);
   const width = useCardWidth();
-  const dialSize = useIsCompact() ? 68 : 94;
+  const dial = useIsCompact() ? COMPACT_DIAL : REGULAR_DIAL;
 
   const interval = forecast.pinnedInterval ?? forecast.currentInterval;
   const chance = interval && getChance(interval);
@@ -76,12 +80,12 @@ export function ChanceCard({ place }: PlacePageProps): ReactNode {
               bowOpacity={getBowOpacity(chance)}
             />
           )}
-          <View style={{ marginRight: dialSize }}>
+          <View style={{ marginRight: dial.clearance }}>
             {forecast.isLoading ? (
               <ValueSkeleton />
             ) : (
               <>
-                <AppText variant="label" color="accent">
+                <AppText variant="label" color="accent" style={styles.heading}>
                   {heading}
                 </AppText>
                 {chance ? (
@@ -106,7 +110,7 @@ export function ChanceCard({ place }: PlacePageProps): ReactNode {
         <FigureRow figures={figures} />
       </View>
       <View style={styles.compass}>
-        <CompassButton phase={phase} faceBearing={sun.faceBearing} size={dialSize} />
+        <CompassButton phase={phase} faceBearing={sun.faceBearing} size={dial.size} />
       </View>
     </SkyCard>
   );
@@ -115,6 +119,7 @@ export function ChanceCard({ place }: PlacePageProps): ReactNode {
 const styles = StyleSheet.create({
   sky: { paddingHorizontal: 20, paddingTop: 18, paddingBottom: 26 },
   skyWithBow: { paddingBottom: BOW_HEIGHT + 8 },
+  heading: { marginRight: 18 },
   explanation: { marginTop: 4 },
   compass: { position: 'absolute', top: 16, right: 16 },
   skeleton: { gap: 13, paddingVertical: 4 },

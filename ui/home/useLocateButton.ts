@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { homeStrings } from '../../core/i18n/homeStrings';
 import { useAppDispatch } from '../../state/hooks';
 import { locateDevice } from '../../state/places/locateDevice';
 import { showPlaces } from '../navigation/navigation';
 import type { ButtonProps } from '../primitives/Button';
-import { homeStrings } from '../../core/i18n/homeStrings';
 
 /** Returns the props of a "Use my location" button. Without a fix it opens Place search. */
 export function useLocateButton(): Pick<ButtonProps, 'label' | 'isBusy' | 'onPress'> {

@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '../../core/api/placeSchemas';
 import { placeStrings } from '../../core/i18n/placeStrings';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedPlaces } from '../../state/places/placeSelectors';
+import { selectReading } from '../../state/readings/readingSelectors';
+import { ForecastFooter } from '../forecast/ForecastFooter';
 import { StackScreen } from '../layout/StackScreen';
 import { ListCard } from '../primitives/Card';
 import { EmptyState } from '../primitives/EmptyState';
@@ -14,6 +17,7 @@ import { SearchResults } from './SearchResults';
 
 export function PlacesScreen(): ReactNode {
   const places = useAppSelector(selectSavedPlaces);
+  const readings = useAppSelector((state) => places.flatMap(({ id }) => selectReading(state, id) ?? []), shallowEqual);
   const [text, setText] = useState('');
   const query = text.trim();
   const isSearching = query.length >= MIN_SEARCH_LENGTH;
@@ -44,6 +48,7 @@ export function PlacesScreen(): ReactNode {
             ))}
           </ListCard>
           <Footnote>{placeStrings.swipeHint}</Footnote>
+          {readings[0] && <ForecastFooter attribution={readings[0].attribution} values={readings} />}
         </>
       )}
     </StackScreen>

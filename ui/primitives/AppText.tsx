@@ -22,6 +22,6 @@ export function AppText({ variant, color = 'heading', isCentered, style, ...text
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

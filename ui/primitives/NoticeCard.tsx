@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import type { IconName } from './icons';
+import { TitledText } from './TextBlocks';
 
 export interface NoticeProps {
   icon: IconName;
@@ -19,10 +19,7 @@ export function NoticeCard({ icon, title, message, isWarning, action }: NoticePr
     <Card aria-live="polite" style={styles.card}>
       <IconDisc icon={icon} size={44} isWarning={isWarning} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="secondary">
-          {message}
-        </AppText>
+        <TitledText title={title} detail={message} />
       </View>
       {action && <Button {...action} style={styles.action} />}
     </Card>

@@ -19,6 +19,17 @@ export function Footnote({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+export function TitledText({ title, detail }: { title: string; detail: string }): ReactNode {
+  return (
+    <>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="caption" color="secondary">
+        {detail}
+      </AppText>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   sectionLabel: { marginTop: 8, marginBottom: -4, paddingHorizontal: 6 },
   footnote: { paddingHorizontal: 8 },

@@ -10,11 +10,11 @@ import type { Report } from '../../core/reports/report';
 import { useAppDispatch } from '../../state/hooks';
 import { retryReport } from '../../state/reports/sendPendingReports';
 import { CARD_PADDING } from '../../theme/metrics';
-import { AppText } from '../primitives/AppText';
 import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
 import { IconDisc } from '../primitives/IconDisc';
 import { Row } from '../primitives/Row';
+import { TitledText } from '../primitives/TextBlocks';
 import { SyncStateBadge } from './SyncStateBadge';
 import { useObservedTime } from './useObservedTime';
 
@@ -28,12 +28,10 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
     <Row gap={12} style={styles.row}>
       <IconDisc icon={seen ? 'rainbow' : 'cloud'} size={44} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">
-          {joinDetails(seen ? reportStrings.seen : reportStrings.notSeen, card.placeName)}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {joinDetails(formatShortDate(date), time, value)}
-        </AppText>
+        <TitledText
+          title={joinDetails(seen ? reportStrings.seen : reportStrings.notSeen, card.placeName)}
+          detail={joinDetails(formatShortDate(date), time, value)}
+        />
         <Row canWrap style={styles.state}>
           <SyncStateBadge syncState={syncState} />
           {syncState === 'failed' && (

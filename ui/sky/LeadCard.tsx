@@ -36,7 +36,7 @@ export function LeadCard({ label, value, mode, title, detail, sunElevation, onPr
             {label}
           </AppText>
           <LargeValue value={value} mode={mode} />
-          <View style={{ marginRight: bowWidth - 16 }}>
+          <View style={[styles.caption, { marginRight: bowWidth - 16 }]}>
             <AppText variant="figure">{title}</AppText>
             <AppText variant="caption">{detail}</AppText>
           </View>
@@ -46,4 +46,7 @@ export function LeadCard({ label, value, mode, title, detail, sunElevation, onPr
   );
 }
 
-const styles = StyleSheet.create({ sky: { paddingHorizontal: 20, paddingTop: 18, paddingBottom: 22 } });
+const styles = StyleSheet.create({
+  sky: { paddingHorizontal: 20, paddingTop: 18, paddingBottom: 22 },
+  caption: { marginTop: 10 },
+});

@@ -6,15 +6,13 @@ import { commonStrings } from '../../core/i18n/commonStrings';
 import { forecastStrings } from '../../core/i18n/forecastStrings';
 import { formatShortDate, formatShortTime, formatShortWeekday } from '../../core/i18n/formatTime';
 import { weekStrings } from '../../core/i18n/tabStrings';
-import { CARD_PADDING } from '../../theme/metrics';
 import { FaceDirection } from '../forecast/FaceDirection';
 import { useTimeFormat } from '../forecast/useTimeFormat';
 import { ValuePill } from '../forecast/ValuePill';
 import { showDay } from '../navigation/navigation';
 import { AppText } from '../primitives/AppText';
-import { Chevron } from '../primitives/ListRow';
+import { DisclosureRow } from '../primitives/DisclosureRow';
 import { Row } from '../primitives/Row';
-import { Touchable } from '../primitives/Touchable';
 import { DaylightAxis, DaylightCells } from './DaylightCells';
 
 interface DayRowProps {
@@ -32,7 +30,7 @@ export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): Reac
   const hasAxis = isToday && stripHours.length > 0;
 
   return (
-    <Touchable onPress={() => showDay(date)} style={[styles.row, hasAxis && styles.rowWithAxis]}>
+    <DisclosureRow onPress={() => showDay(date)} style={hasAxis && styles.rowWithAxis}>
       <View style={styles.date}>
         <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
           {isToday ? commonStrings.tabs.today : formatShortWeekday(date)}
@@ -56,20 +54,11 @@ export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): Reac
         </Row>
       </View>
       <ValuePill chance={chance} />
-      <Chevron />
-    </Touchable>
+    </DisclosureRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: CARD_PADDING,
-    paddingRight: 12,
-    paddingVertical: 11,
-  },
   rowWithAxis: { paddingTop: 31 },
   date: { minWidth: 50 },
   detail: { flex: 1, gap: 5, marginRight: 2 },

@@ -9,8 +9,8 @@ import { selectDisplayFormat } from '../../state/settings/settingsSelectors';
 import { CARD_PADDING } from '../../theme/metrics';
 import { ValuePill } from '../forecast/ValuePill';
 import { AppText } from '../primitives/AppText';
-import { Chevron } from '../primitives/ListRow';
-import { Touchable } from '../primitives/Touchable';
+import { DisclosureRow } from '../primitives/DisclosureRow';
+import { TitledText } from '../primitives/TextBlocks';
 
 export function describeBoardEntry({ region, localTime }: BoardEntry, is24Hour: boolean): string {
   return joinDetails(region, formatMinuteOfDay(parseMinuteOfDay(localTime), is24Hour));
@@ -22,10 +22,7 @@ export function BoardEntrySummary({ entry }: { entry: BoardEntry }): ReactNode {
   return (
     <>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{entry.label}</AppText>
-        <AppText variant="caption" color="secondary">
-          {describeBoardEntry(entry, is24Hour)}
-        </AppText>
+        <TitledText title={entry.label} detail={describeBoardEntry(entry, is24Hour)} />
       </View>
       <ValuePill chance={{ value: entry.value, mode: entry.mode, rain: true }} />
     </>
@@ -47,27 +44,18 @@ export const BoardRow = memo(function BoardRow({ entry, rank, onPress }: BoardRo
           {worldStrings.scoresHeading}
         </AppText>
       )}
-      <Touchable onPress={() => onPress(entry)} style={styles.row}>
+      <DisclosureRow onPress={() => onPress(entry)}>
         <AppText variant="rowStrong" color="secondary" style={styles.rank}>
           {rank}
         </AppText>
         <BoardEntrySummary entry={entry} />
-        <Chevron />
-      </Touchable>
+      </DisclosureRow>
     </>
   );
 });
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: CARD_PADDING, paddingTop: 18, paddingBottom: 2 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: CARD_PADDING,
-    paddingRight: 12,
-    paddingVertical: 11,
-  },
   rank: { minWidth: 22 },
   text: { flex: 1 },
 });
