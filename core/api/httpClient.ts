@@ -3,7 +3,7 @@ import { SECOND_MS } from '../time/durations';
 import { runWithTimeout } from '../time/runWithTimeout';
 import { getRetryAfterMs } from './retryAfter';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 export class HttpStatusError extends Error {
   override name = 'HttpStatusError';

@@ -9,8 +9,8 @@ import { scoreDay } from './scoreDay';
 import { scoreConditions, scoreEstimate } from './scoring';
 
 // Together these stay below the phone's REQUEST_TIMEOUT_MS.
-export const ENSEMBLE_TIMEOUT_MS = 6 * SECOND_MS;
-export const DETERMINISTIC_TIMEOUT_MS = 3 * SECOND_MS;
+const ENSEMBLE_TIMEOUT_MS = 6 * SECOND_MS;
+const DETERMINISTIC_TIMEOUT_MS = 3 * SECOND_MS;
 
 export type ForecastFailure = ForecastSourceError | TimeoutError;
 

@@ -5,9 +5,9 @@ import type { LocationForecast } from '../sources/forecastSource';
 import { HOUR_MS } from '../time/durations';
 
 export const RAIN_THRESHOLD_MM = 0.1;
-export const SNOW_THRESHOLD_CELSIUS = 1.5;
-export const CLOUD_THRESHOLD_PERCENT = 80;
-export const MIN_VALID_MEMBERS = 10;
+const SNOW_THRESHOLD_CELSIUS = 1.5;
+const CLOUD_THRESHOLD_PERCENT = 80;
+const MIN_VALID_MEMBERS = 10;
 const RAIN_FLAG_MEMBER_SHARE = 0.25;
 
 /** One point during one UTC hour. */

@@ -1,4 +1,4 @@
-export const COMPASS_WORDS = [
+const COMPASS_WORDS = [
   ...['N', 'NNE', 'NE', 'ENE', 'E', 'ESE', 'SE', 'SSE'],
   ...['S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW'],
 ] as const;

@@ -1,7 +1,7 @@
 import { MIN_TILE_ZOOM, TILE_SIZE_PX } from '../../core/geo/webMercator';
 
 /** Map data is stored in cells. A cell covers one tile of the lowest zoom, and serves every tile inside it. */
-export const CELLS_PER_AXIS = 2 ** MIN_TILE_ZOOM;
+const CELLS_PER_AXIS = 2 ** MIN_TILE_ZOOM;
 
 /** A cell's width in map units. A unit is half a pixel at zoom 12. */
 export const CELL_SIZE = 16_384;

@@ -24,7 +24,7 @@ interface TestOptions {
 }
 
 /** Dependencies for the server and the worker. Assign `clock.nowMs` to move time. */
-export function createTestDependencies({ database, databaseUrl }: DatabaseConnection, options: TestOptions = {}) {
+function createTestDependencies({ database, databaseUrl }: DatabaseConnection, options: TestOptions = {}) {
   const { forecastSource = createFakeForecast(), nowMs = NOW_MS, environment } = options;
   const clock = { nowMs };
   const getNowMs = () => clock.nowMs;

@@ -42,7 +42,7 @@ export function PlaceAlertCard({ place }: { place: Place }): ReactNode {
           options={LEAD_OPTIONS}
           value={place.alertLeadHours}
           onChange={(alertLeadHours) => dispatch(placeChanged({ id: place.id, alertLeadHours }))}
-          hasEqualSegments
+
           style={styles.leadTime}
         />
       )}

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Reading } from '../../core/api/readingSchemas';
 import { getChance } from '../../core/forecast/chance';
-import { getPeakTimeMs, isTimingApproximate } from '../../core/forecast/daySummaries';
+import { isTimingApproximate } from '../../core/forecast/daySummaries';
 import { findNextChance, type WatchWindow } from '../../core/forecast/watchWindow';
-import { forecastStrings } from '../../core/i18n/forecastStrings';
-import { formatRelativeDay, formatShortTime, formatTimeRange, formatWeekday } from '../../core/i18n/formatTime';
+import { describePeakTime } from '../../core/i18n/describePeak';
+import { formatRelativeDay, formatTimeRange, formatWeekday } from '../../core/i18n/formatTime';
 import { capitalizeText } from '../../core/i18n/formatValue';
 import { homeStrings } from '../../core/i18n/homeStrings';
 import { isTemporaryPlace, type Place } from '../../core/places/place';
@@ -31,10 +31,7 @@ interface ChanceDetailsProps {
 function ChanceDetails({ window, date, reading, nowMs }: ChanceDetailsProps): ReactNode {
   const timeFormat = useTimeFormat(reading);
   const isApproximate = isTimingApproximate(reading, date);
-  const peakTime = forecastStrings.formatPeakTime(
-    formatShortTime(getPeakTimeMs(window.peak, isApproximate), timeFormat),
-    isApproximate,
-  );
+  const peakTime = describePeakTime({ peak: window.peak, isTimingApproximate: isApproximate }, timeFormat);
   const day = capitalizeText(formatRelativeDay(window.startMs, nowMs, timeFormat));
 
   return (

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { CARD_PADDING } from '../../theme/metrics';
+import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 72;
 
 export interface ListRowProps extends AccessibilityProps, PropsWithChildren {
   title: string;
@@ -24,10 +27,11 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'destructive' : 'accent'} />}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <AppText variant="bodyStrong" color={isDestructive ? 'destructive' : 'heading'}>
           {title}
         </AppText>
@@ -64,5 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
-  text: { flexGrow: 1, flexBasis: 72 },
+  text: { flexGrow: 1 },
 });

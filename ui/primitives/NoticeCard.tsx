@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import type { IconName } from './icons';
 import { TitledText } from './TextBlocks';
+
+const MIN_TEXT_WIDTH = 150;
 
 export interface NoticeProps {
   icon: IconName;
@@ -15,10 +18,11 @@ export interface NoticeProps {
 }
 
 export function NoticeCard({ icon, title, message, isWarning, action }: NoticeProps): ReactNode {
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
   return (
     <Card aria-live="polite" style={styles.card}>
       <IconDisc icon={icon} size={44} isWarning={isWarning} />
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <TitledText title={title} detail={message} />
       </View>
       {action && <Button {...action} style={styles.action} />}
@@ -29,6 +33,6 @@ export function NoticeCard({ icon, title, message, isWarning, action }: NoticePr
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // The text takes the spare width, unless the action has wrapped onto a line of its own.
-  text: { flexGrow: 1000, flexBasis: 150 },
+  text: { flexGrow: 1000, flexShrink: 1 },
   action: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Reading } from '../../core/api/readingSchemas';
 import { getPeakTimeMs, type DaySummary } from '../../core/forecast/daySummaries';
 import { commonStrings } from '../../core/i18n/commonStrings';
@@ -15,6 +15,9 @@ import { DisclosureRow } from '../primitives/DisclosureRow';
 import { Row } from '../primitives/Row';
 import { DaylightAxis, DaylightCells } from './DaylightCells';
 
+const DATE_WIDTH = 50;
+const MAX_DATE_FONT_SCALE = 1.4;
+
 interface DayRowProps {
   day: DaySummary;
   isToday: boolean;
@@ -27,15 +30,16 @@ export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): Reac
   const timeFormat = useTimeFormat(reading);
   const { date, status, peak, chance, isTimingApproximate } = day;
   const peakTime = peak && formatShortTime(getPeakTimeMs(peak, isTimingApproximate), timeFormat);
+  const dateWidth = DATE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_DATE_FONT_SCALE);
   const hasAxis = isToday && stripHours.length > 0;
 
   return (
     <DisclosureRow onPress={() => showDay(date)} style={hasAxis && styles.rowWithAxis}>
-      <View style={styles.date}>
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+      <View style={{ minWidth: dateWidth }}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
           {isToday ? commonStrings.tabs.today : formatShortWeekday(date)}
         </AppText>
-        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
           {formatShortDate(date)}
         </AppText>
       </View>
@@ -60,6 +64,5 @@ export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): Reac
 
 const styles = StyleSheet.create({
   rowWithAxis: { paddingTop: 31 },
-  date: { minWidth: 50 },
   detail: { flex: 1, gap: 5, marginRight: 2 },
 });

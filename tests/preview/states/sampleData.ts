@@ -8,7 +8,7 @@ export const LONG_NAME = 'Llanfairpwllgwyngyll, the field behind the station';
 export const NIGHT_MS = Date.parse('2027-04-12T20:40:00Z');
 
 /** A week of April showers in Bergen. */
-export const SHOWERS: ReadingFixtureOptions = {
+const SHOWERS: ReadingFixtureOptions = {
   values: {
     '2027-04-12T14': 5,
     '2027-04-12T15': [38, 45, 30, 20, 8, 18, 33, 48, 58],
