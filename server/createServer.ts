@@ -55,6 +55,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const server = Fastify({
     loggerInstance,
     logController: new RouteLogController({ disableRequestLogging: true }),
+    // Log lines carry no request id, so no request needs a child logger.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES,
   });

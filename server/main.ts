@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { SECOND_MS } from '../core/time/durations';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connectDatabase';
@@ -11,9 +12,12 @@ import { apiSettingsSchema, forecastSettingsSchema, parseSettings } from './sett
 /** Lets a route answer 503 within the phone's timeout when PostgreSQL stops responding. */
 const QUERY_TIMEOUT_MS = 5 * SECOND_MS;
 
+/** A write per request would cost as much as serving a cached reading. pino flushes the buffer on exit. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 runCommand(async () => {
   const settings = parseSettings(apiSettingsSchema.and(forecastSettingsSchema), process.env);
-  const logger = createLogger(settings.LOG_LEVEL);
+  const logger = createLogger(settings.LOG_LEVEL, destination(LOG_BUFFER_OPTIONS));
   const database = await connectDatabase(settings.DATABASE_URL, logger, QUERY_TIMEOUT_MS);
   await assertDatabaseMigrated(database);
 

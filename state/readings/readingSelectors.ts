@@ -8,13 +8,18 @@ import { selectNowMs } from '../device/deviceSlice';
 import { selectDataFreshness } from '../requests/selectDataFreshness';
 import type { RootState } from '../types';
 
+/** Results are keyed by time, so an unbounded cache would grow with every tick. */
+const CLOCK_SELECTOR_OPTIONS = { memoizeOptions: { maxSize: 100 } };
+
 export function selectReading(state: RootState, placeId: string): Reading | undefined {
   return state.readings[placeId];
 }
 
 /** Now, for every screen. Null without a reading, or past its end. */
-export const selectCurrentInterval = createSelector([selectReading, selectNowMs], (reading, nowMs) =>
-  reading ? getIntervalAtMinute(reading, nowMs) : null,
+export const selectCurrentInterval = createSelector(
+  [selectReading, selectNowMs],
+  (reading, nowMs) => (reading ? getIntervalAtMinute(reading, nowMs) : null),
+  CLOCK_SELECTOR_OPTIONS,
 );
 
 /** Null once the interval has ended. */
@@ -33,12 +38,18 @@ export function selectFreshness(state: RootState, placeId: string): Freshness | 
  * The last time at which day summaries could have changed: a possible local midnight, or the end of low sun.
  * Summaries keyed on it survive the clock ticks in between.
  */
-const selectSummaryTimeMs = createSelector([selectReading, selectNowMs], (reading, nowMs) => {
-  const lowSunRange = reading?.intervals[findIntervalIndex(reading, nowMs)]?.lowSunRange;
-  const lowSunEndMs = lowSunRange ? Date.parse(lowSunRange.end) : 0;
-  return Math.max(nowMs - (nowMs % OFFSET_STEP_MS), lowSunEndMs <= nowMs ? lowSunEndMs : 0);
-});
+const selectSummaryTimeMs = createSelector(
+  [selectReading, selectNowMs],
+  (reading, nowMs) => {
+    const lowSunRange = reading?.intervals[findIntervalIndex(reading, nowMs)]?.lowSunRange;
+    const lowSunEndMs = lowSunRange ? Date.parse(lowSunRange.end) : 0;
+    return Math.max(nowMs - (nowMs % OFFSET_STEP_MS), lowSunEndMs <= nowMs ? lowSunEndMs : 0);
+  },
+  CLOCK_SELECTOR_OPTIONS,
+);
 
-export const selectWeek = createSelector([selectReading, selectSummaryTimeMs], (reading, timeMs) =>
-  reading ? summarizeWeek(reading, timeMs) : [],
+export const selectWeek = createSelector(
+  [selectReading, selectSummaryTimeMs],
+  (reading, timeMs) => (reading ? summarizeWeek(reading, timeMs) : []),
+  CLOCK_SELECTOR_OPTIONS,
 );
