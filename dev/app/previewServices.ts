@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { HeadingSource } from '../../core/sources/deviceSources';
 import { network } from '../../device/network';
@@ -26,6 +27,12 @@ function createPreviewHeading(option: string | null): HeadingSource {
       return () => clearInterval(timer);
     },
   };
+}
+
+/** Captures a copy outside the scaled preview, because view-shot's browser renderer misplaces text under a transform. */
+async function captureCard(view: View): Promise<string> {
+  const copy = document.body.appendChild((view as unknown as HTMLElement).cloneNode(true));
+  return captureRef({ current: copy }, { result: 'data-uri' }).finally(() => document.body.removeChild(copy));
 }
 
 function downloadImage(href: string): Promise<void> {
@@ -58,7 +65,7 @@ export function createPreviewServices(): AppServices {
           : fakeDevice.location,
       heading: createPreviewHeading(options.get('heading')),
       sharing: {
-        captureCard: (view) => captureRef(view, { result: 'data-uri' }),
+        captureCard,
         openShareSheet: downloadImage,
         canShareToInstagram: () => Promise.resolve(options.get('instagram') === 'installed'),
         shareToInstagram: downloadImage,

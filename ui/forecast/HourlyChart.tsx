@@ -30,7 +30,7 @@ function BarLabel({ interval }: { interval: Interval }): ReactNode {
   return (
     <ValueText
       chance={getChance(interval)}
-      variant="control"
+      variant={interval.mode === 'conditions' ? 'captionStrong' : 'control'}
       color={interval.value ? 'heading' : 'secondary'}
       maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
     />
