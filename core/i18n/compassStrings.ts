@@ -1,12 +1,6 @@
 /** A fist at arm's length covers about 10°. */
 const FIST_DEGREES = 10;
-const FIST_COUNTS = [
-  'just above the horizon',
-  'about one fist',
-  'about two fists',
-  'about three fists',
-  'about four fists',
-];
+const FIST_COUNTS = ['near the horizon', 'about one fist', 'about two fists', 'about three fists', 'about four fists'];
 
 export const compassStrings = {
   title: 'Where to look',

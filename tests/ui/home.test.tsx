@@ -94,6 +94,15 @@ describe('without a chance now', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('does not call a week dry when part of it has no forecast', async () => {
+    const services = createBergenServices();
+    services.setReadingReply({ modeByDate: { '2027-04-18': null } });
+
+    await renderApp(services);
+
+    expect(screen.getByText('Part of this week has no forecast.')).toBeOnTheScreen();
+  });
+
   it('leads from "Alert me" to Alerts', async () => {
     const { getPathname } = await renderApp(createBergenServices(), { nowMs: NIGHT_MS });
 

@@ -22,7 +22,7 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 58;
 
 /** Keeps a day of small values from filling the chart. */
-const MIN_AXIS_VALUE = 55;
+const MIN_AXIS_VALUE = 30;
 
 function BarLabel({ interval }: { interval: Interval }): ReactNode {
   const phase = getSunPhase(interval);
@@ -89,7 +89,7 @@ export function HourlyChart({ reading, nowMs }: { reading: Reading; nowMs: numbe
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { height: MAX_BAR_HEIGHT + 56, flexDirection: 'row' },
+  chart: { flexDirection: 'row' },
   denseChart: { paddingHorizontal: 6 },
   column: {
     flex: 1,

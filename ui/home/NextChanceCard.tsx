@@ -11,6 +11,8 @@ import { capitalizeText } from '../../core/i18n/formatValue';
 import { homeStrings } from '../../core/i18n/homeStrings';
 import { isTemporaryPlace, type Place } from '../../core/places/place';
 import { getLocalDate } from '../../core/time/localTime';
+import { useAppSelector } from '../../state/hooks';
+import { selectWeek } from '../../state/readings/readingSelectors';
 import { FaceDirection } from '../forecast/FaceDirection';
 import { useTimeFormat } from '../forecast/useTimeFormat';
 import { ValuePill } from '../forecast/ValuePill';
@@ -61,6 +63,8 @@ export function NextChanceCard({
 }): ReactNode {
   const window = findNextChance(reading, nowMs);
   const date = getLocalDate(window?.startMs ?? nowMs, reading.utcOffsets);
+  const coversWeek = useAppSelector((state) => selectWeek(state, place.id).every(({ chance }) => chance));
+  const noChanceText = coversWeek ? homeStrings.dryWeek : homeStrings.partialWeek;
   const dayLink = { label: formatWeekday(date), onPress: () => showDay(date) };
 
   return (
@@ -70,9 +74,9 @@ export function NextChanceCard({
         <ChanceDetails window={window} date={date} reading={reading} nowMs={nowMs} />
       ) : (
         <View>
-          <AppText variant="figure">{homeStrings.noChanceThisWeek}</AppText>
+          <AppText variant="figure">{noChanceText.title}</AppText>
           <AppText variant="caption" color="secondary">
-            {homeStrings.noChanceDetail}
+            {noChanceText.message}
           </AppText>
         </View>
       )}

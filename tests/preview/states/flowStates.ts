@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { BERGEN } from '../../support/locations';
+import { BERGEN, HILO } from '../../support/locations';
 import { CALIBRATION, createPlaceFixture, createReportFixture, createUuidFixture } from '../../support/stateFixtures';
 import { pressControls, swipeRowLeft, type ScreenState } from '../screenState';
 import { createStoredForecast, LONG_NAME, NIGHT_MS, PLACES, SHOWERY_WEEK } from './sampleData';
@@ -24,6 +24,11 @@ function pressSwipeAction(label: string): (page: Page) => Promise<void> {
     await swipeRowLeft(page, 'Portree');
     await page.getByText(label, { exact: true }).nth(1).click();
   };
+}
+
+async function openPinnedCompass(page: Page): Promise<void> {
+  await pressControls('55%')(page);
+  await page.getByRole('button', { name: 'Where to look' }).click();
 }
 
 /** Makes the next render of the board throw. */
@@ -88,6 +93,20 @@ export const FLOW_STATES: ScreenState[] = [
     ...SHOWERY_WEEK,
     nowMs: NIGHT_MS,
     expectedText: 'Turn left',
+  },
+  {
+    name: 'compass-sun-too-high',
+    url: '/compass?heading=60',
+    places: [createPlaceFixture(HILO)],
+    nowMs: Date.parse('2027-04-12T22:10:00Z'),
+    expectedText: 'Turn right',
+  },
+  {
+    name: 'compass-pinned',
+    url: '/today?heading=50',
+    ...SHOWERY_WEEK,
+    interact: openPinnedCompass,
+    expectedText: 'Turn right',
   },
   { name: 'settings-default', url: '/settings', reports: REPORTS, isOffline: true, expectedText: '1 pending' },
   {

@@ -2,10 +2,7 @@ import type { FastifyInstance, InjectOptions } from 'fastify';
 import type { AlertForecast, Subscription } from '../../../core/api/alertSchemas';
 import type { ReadingLocation } from '../../../core/api/readingSchemas';
 import { BERGEN } from '../../support/locations';
-
-export function createPlaceId(index: number): string {
-  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
-}
+import { createUuidFixture } from '../../support/stateFixtures';
 
 export function createSubscriptionFixture(
   { lat, lon, timeZone }: ReadingLocation = BERGEN,
@@ -24,9 +21,9 @@ export async function registerAlertClient(server: FastifyInstance) {
   return {
     token,
     sendRequest,
-    putSubscription: (body: object = createSubscriptionFixture(), placeId = createPlaceId(0)) =>
+    putSubscription: (body: object = createSubscriptionFixture(), placeId = createUuidFixture(0)) =>
       sendRequest({ method: 'PUT', url: `/alerts/subscriptions/${placeId}`, body }),
-    deleteSubscription: (placeId = createPlaceId(0)) =>
+    deleteSubscription: (placeId = createUuidFixture(0)) =>
       sendRequest({ method: 'DELETE', url: `/alerts/subscriptions/${placeId}` }),
     deleteRegistration: () => sendRequest({ method: 'DELETE', url: '/alerts/registration' }),
     getForecasts: async () => (await sendRequest({ url: '/alerts' })).json<AlertForecast[]>(),

@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { BERGEN } from '../../support/locations';
+import { createUuidFixture } from '../../support/stateFixtures';
 import { createTestDatabase } from '../../support/testServer';
-import { createPlaceId, createSubscriptionFixture } from './alertClient';
+import { createSubscriptionFixture } from './alertClient';
 import { createAlertJobContext } from './alertJobContext';
 
 const testDatabase = await createTestDatabase();
@@ -9,7 +10,7 @@ const testDatabase = await createTestDatabase();
 describe('GET /alerts', () => {
   it('returns the windows that the job found, with their inputs', async () => {
     const { client, runAlertJob } = await createAlertJobContext(testDatabase);
-    await client.putSubscription(createSubscriptionFixture(BERGEN, 60), createPlaceId(1));
+    await client.putSubscription(createSubscriptionFixture(BERGEN, 60), createUuidFixture(1));
     await runAlertJob();
 
     const forecasts = await client.getForecasts();

@@ -3,8 +3,9 @@ import { ForecastSourceError } from '../../../core/sources/forecastSource';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/time/durations';
 import { createFixedMembers } from '../../../dev/sampleWeather';
 import { BERGEN, GALWAY } from '../../support/locations';
+import { createUuidFixture } from '../../support/stateFixtures';
 import { createTestDatabase } from '../../support/testServer';
-import { createPlaceId, createSubscriptionFixture, registerAlertClient, type AlertClient } from './alertClient';
+import { createSubscriptionFixture, registerAlertClient, type AlertClient } from './alertClient';
 import { createAlertJobContext, getShowerWeather } from './alertJobContext';
 
 const testDatabase = await createTestDatabase();
@@ -13,10 +14,10 @@ describe('refresh', () => {
   it('fetches each distinct location once', async () => {
     const { server, client, forecastSource, runAlertJob } = await createAlertJobContext(testDatabase);
     const otherClient = await registerAlertClient(server);
-    await client.putSubscription(createSubscriptionFixture(BERGEN, 20), createPlaceId(1));
-    await client.putSubscription(createSubscriptionFixture(GALWAY, 20), createPlaceId(2));
-    await otherClient.putSubscription(createSubscriptionFixture(BERGEN, 20), createPlaceId(3));
-    await otherClient.putSubscription(createSubscriptionFixture(GALWAY, 60), createPlaceId(4));
+    await client.putSubscription(createSubscriptionFixture(BERGEN, 20), createUuidFixture(1));
+    await client.putSubscription(createSubscriptionFixture(GALWAY, 20), createUuidFixture(2));
+    await otherClient.putSubscription(createSubscriptionFixture(BERGEN, 20), createUuidFixture(3));
+    await otherClient.putSubscription(createSubscriptionFixture(GALWAY, 60), createUuidFixture(4));
     const fetchEnsemble = vi.spyOn(forecastSource, 'fetchEnsemble');
 
     await runAlertJob();
@@ -26,8 +27,8 @@ describe('refresh', () => {
 
   it("applies each subscription's own threshold", async () => {
     const { client, runAlertJob } = await createAlertJobContext(testDatabase);
-    await client.putSubscription(createSubscriptionFixture(BERGEN, 65), createPlaceId(1));
-    await client.putSubscription(createSubscriptionFixture(BERGEN, 70), createPlaceId(2));
+    await client.putSubscription(createSubscriptionFixture(BERGEN, 65), createUuidFixture(1));
+    await client.putSubscription(createSubscriptionFixture(BERGEN, 70), createUuidFixture(2));
 
     await runAlertJob();
 
@@ -84,8 +85,8 @@ describe('refresh', () => {
     'keeps the windows of a location that fails with $name, and refreshes the others',
     async (error) => {
       const { client, clock, forecastSource, runAlertJob } = await createAlertJobContext(testDatabase);
-      await client.putSubscription(createSubscriptionFixture(GALWAY), createPlaceId(1));
-      await client.putSubscription(createSubscriptionFixture(BERGEN), createPlaceId(2));
+      await client.putSubscription(createSubscriptionFixture(GALWAY), createUuidFixture(1));
+      await client.putSubscription(createSubscriptionFixture(BERGEN), createUuidFixture(2));
       await runAlertJob();
       clock.nowMs += HOUR_MS;
       forecastSource.getWeather = (location, timeMs) => {
@@ -131,7 +132,7 @@ describe('expiry', () => {
   it.each([
     ['GET', (client: AlertClient) => client.getForecasts()],
     ['PUT', (client: AlertClient) => client.putSubscription()],
-    ['DELETE', (client: AlertClient) => client.deleteSubscription(createPlaceId(9))],
+    ['DELETE', (client: AlertClient) => client.deleteSubscription(createUuidFixture(9))],
   ])('counts an authenticated %s as contact', async (_method, sendRequest) => {
     const { client, clock, runAlertJob } = await createAlertJobContext(testDatabase);
     await client.putSubscription();

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { NOW_MS } from '../../support/locations';
+import { createUuidFixture } from '../../support/stateFixtures';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
-import { createPlaceId, createSubscriptionFixture, registerAlertClient, type AlertClient } from './alertClient';
+import { createSubscriptionFixture, registerAlertClient, type AlertClient } from './alertClient';
 
 const testDatabase = await createTestDatabase();
 const { database } = testDatabase;
@@ -22,7 +23,7 @@ async function listStoredThresholds(): Promise<number[]> {
 }
 
 function putSubscriptionsConcurrently(client: AlertClient, count: number) {
-  const placeIds = Array.from({ length: count }, (_, index) => createPlaceId(index));
+  const placeIds = Array.from({ length: count }, (_, index) => createUuidFixture(index));
   return Promise.all(placeIds.map((placeId) => client.putSubscription(createSubscriptionFixture(), placeId)));
 }
 
@@ -114,7 +115,7 @@ describe('PUT /alerts/subscriptions/:placeId', () => {
     const { client } = await createContext();
     await putSubscriptionsConcurrently(client, 20);
 
-    const response = await client.putSubscription(createSubscriptionFixture(), createPlaceId(19));
+    const response = await client.putSubscription(createSubscriptionFixture(), createUuidFixture(19));
 
     expect(response.statusCode).toBe(200);
   });
@@ -123,7 +124,7 @@ describe('PUT /alerts/subscriptions/:placeId', () => {
     const { server, client } = await createContext();
     await putSubscriptionsConcurrently(await registerAlertClient(server), 20);
 
-    const response = await client.putSubscription(createSubscriptionFixture(), createPlaceId(20));
+    const response = await client.putSubscription(createSubscriptionFixture(), createUuidFixture(20));
 
     expect(response.statusCode).toBe(200);
   });
@@ -132,10 +133,10 @@ describe('PUT /alerts/subscriptions/:placeId', () => {
 describe('DELETE /alerts/subscriptions/:placeId', () => {
   it('deletes only the given place', async () => {
     const { client } = await createContext();
-    await client.putSubscription(createSubscriptionFixture(), createPlaceId(1));
-    await client.putSubscription({ ...createSubscriptionFixture(), threshold: 60 }, createPlaceId(2));
+    await client.putSubscription(createSubscriptionFixture(), createUuidFixture(1));
+    await client.putSubscription({ ...createSubscriptionFixture(), threshold: 60 }, createUuidFixture(2));
 
-    await client.deleteSubscription(createPlaceId(1));
+    await client.deleteSubscription(createUuidFixture(1));
 
     expect(await listStoredThresholds()).toEqual([60]);
   });

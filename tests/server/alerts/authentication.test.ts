@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { BERGEN, GALWAY } from '../../support/locations';
+import { createUuidFixture } from '../../support/stateFixtures';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
-import { createPlaceId, createSubscriptionFixture, registerAlertClient } from './alertClient';
+import { createSubscriptionFixture, registerAlertClient } from './alertClient';
 import { createAlertJobContext } from './alertJobContext';
 
 const testDatabase = await createTestDatabase();
@@ -18,7 +19,7 @@ describe.each([
   ])('returns 401 for %s', async (_description, headers) => {
     const { server } = await createTestServer(testDatabase);
 
-    const response = await server.inject({ method, url: path.replace('{placeId}', createPlaceId(0)), headers });
+    const response = await server.inject({ method, url: path.replace('{placeId}', createUuidFixture(0)), headers });
 
     expect([response.statusCode, response.headers['www-authenticate']]).toEqual([401, 'Bearer']);
   });
@@ -47,17 +48,17 @@ it('logs the route template without the token, the placeId or the coordinates', 
   const { server, logLines } = await createTestServer(testDatabase);
   const client = await registerAlertClient(server);
 
-  await client.putSubscription(createSubscriptionFixture(BERGEN), createPlaceId(7));
+  await client.putSubscription(createSubscriptionFixture(BERGEN), createUuidFixture(7));
 
   const log = logLines.join('');
   expect(log).toContain('/alerts/subscriptions/:placeId');
-  for (const privateValue of [client.token, createPlaceId(7), '60.39']) expect(log).not.toContain(privateValue);
+  for (const privateValue of [client.token, createUuidFixture(7), '60.39']) expect(log).not.toContain(privateValue);
 });
 
 describe('another token', () => {
   async function createTwoClients() {
     const { server, client, runAlertJob } = await createAlertJobContext(testDatabase);
-    await client.putSubscription(createSubscriptionFixture(BERGEN), createPlaceId(1));
+    await client.putSubscription(createSubscriptionFixture(BERGEN), createUuidFixture(1));
     await runAlertJob();
     return { owner: client, otherClient: await registerAlertClient(server) };
   }
@@ -71,7 +72,7 @@ describe('another token', () => {
   it('cannot replace a subscription', async () => {
     const { owner, otherClient } = await createTwoClients();
 
-    await otherClient.putSubscription(createSubscriptionFixture(GALWAY, 60), createPlaceId(1));
+    await otherClient.putSubscription(createSubscriptionFixture(GALWAY, 60), createUuidFixture(1));
 
     expect(await owner.getForecasts()).toMatchObject([{ lat: 60.39, lon: 5.32, threshold: 20 }]);
   });
@@ -79,7 +80,7 @@ describe('another token', () => {
   it('cannot delete a subscription', async () => {
     const { owner, otherClient } = await createTwoClients();
 
-    await otherClient.deleteSubscription(createPlaceId(1));
+    await otherClient.deleteSubscription(createUuidFixture(1));
 
     expect(await owner.getForecasts()).toHaveLength(1);
   });

@@ -3,8 +3,9 @@ import { onTestFinished, vi } from 'vitest';
 import type { TemporaryDatabase } from '../../../dev/databases';
 import { createFakeForecast } from '../../../dev/fakeForecast';
 import { startWorker } from '../../../server/startWorker';
+import { createUuidFixture } from '../../support/stateFixtures';
 import { createTestServer } from '../../support/testServer';
-import { createPlaceId, createSubscriptionFixture, registerAlertClient } from './alertClient';
+import { createSubscriptionFixture, registerAlertClient } from './alertClient';
 import { getShowerWeather } from './alertJobContext';
 
 /** Retries `assertion` until it passes. The timeout only bounds a failing test. */
@@ -32,7 +33,7 @@ export async function createWorkerContext(connection: Pick<TemporaryDatabase, 'd
 
   async function subscribeToLocations(locationCount: number): Promise<void> {
     for (let index = 0; index < locationCount; index++) {
-      await client.putSubscription({ ...createSubscriptionFixture(), lon: index }, createPlaceId(index));
+      await client.putSubscription({ ...createSubscriptionFixture(), lon: index }, createUuidFixture(index));
     }
   }
 
