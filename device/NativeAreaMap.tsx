@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polygon, UrlTile, type LatLng, type Region } from 'react-native-maps';
 import { toRadians } from '../core/geo/angles';
 import { AREA_RADIUS_KM } from '../core/geo/areaPoints';
-import { getDestination, type Coordinates } from '../core/geo/coordinates';
+import { getDestination, KM_PER_LATITUDE_DEGREE, type Coordinates } from '../core/geo/coordinates';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '../core/geo/webMercator';
 import { ColorSchemeContext, useColors } from '../theme/colorScheme';
 import { TOUCH_TARGET } from '../theme/metrics';
@@ -11,7 +11,6 @@ import { getRingRadius, type AreaMapProps, type FacingCone } from '../ui/map/are
 import { AreaMarker, describeAreaPoint } from '../ui/map/AreaMarker';
 import { MapFrame } from '../ui/map/MapFrame';
 
-const KM_PER_DEGREE = 111.2;
 const CONE_ARC_STEPS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75, 1];
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
@@ -19,7 +18,7 @@ function toLatLng({ lat, lon }: Coordinates): LatLng {
 }
 
 function getInitialRegion({ center, width, height }: AreaMapProps): Region {
-  const degreesPerPoint = AREA_RADIUS_KM / KM_PER_DEGREE / getRingRadius(width, height);
+  const degreesPerPoint = AREA_RADIUS_KM / KM_PER_LATITUDE_DEGREE / getRingRadius(width, height);
   return {
     ...toLatLng(center),
     latitudeDelta: height * degreesPerPoint,

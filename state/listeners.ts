@@ -31,9 +31,7 @@ export function createListeners(): Middleware {
   for (const { matcher, createThunk } of LISTENERS) {
     startListening({
       predicate: matcher,
-      async effect(_action, { dispatch }) {
-        await dispatch<Promise<unknown>>(createThunk());
-      },
+      effect: (_action, { dispatch }) => dispatch(createThunk()),
     });
   }
   return middleware;

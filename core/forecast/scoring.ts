@@ -1,4 +1,5 @@
 import type { Interval } from '../api/readingSchemas';
+import { clampValue } from '../clampValue';
 import type { SunSample } from '../solar/lowSun';
 import { MAX_SUN_ELEVATION } from '../solar/sunPosition';
 import type { LocationForecast } from '../sources/forecastSource';
@@ -81,8 +82,8 @@ export function scoreConditions({ hourStartMs, sun, forecast, sunwardForecast }:
   const cloudPercent = getCloudPercent(sunwardForecast, 0, hourStartMs);
   if (rainMm === null || cloudPercent === null) return null;
 
-  const rainPoints = 40 * clampToUnitRange(rainMm);
-  const cloudPoints = 30 * clampToUnitRange(1 - cloudPercent / 100);
+  const rainPoints = 40 * clampValue(rainMm, 0, 1);
+  const cloudPoints = 30 * clampValue(1 - cloudPercent / 100, 0, 1);
   const sunPoints = 30 * (1 - sun.elevation / MAX_SUN_ELEVATION);
   return {
     mode: 'conditions',
@@ -92,8 +93,4 @@ export function scoreConditions({ hourStartMs, sun, forecast, sunwardForecast }:
     rainMemberCount: null,
     rain: rainMm > RAIN_THRESHOLD_MM,
   };
-}
-
-function clampToUnitRange(factor: number): number {
-  return Math.min(1, Math.max(0, factor));
 }

@@ -6,6 +6,7 @@ export interface Coordinates {
 }
 
 const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_LATITUDE_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 
 /** Rounds to two decimals, about 1 km. Adding 0 turns -0 into 0. */
 export function roundCoordinate(degrees: number): number {

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import { AREA_RADIUS_KM } from './areaPoints';
 import { getDestination, type Coordinates } from './coordinates';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, projectToWorld, TILE_SIZE_PX } from './webMercator';
@@ -26,7 +27,7 @@ export interface PositionedTile {
 export function layOutTiles(center: Coordinates, { width, height, ringRadius }: Viewport): PositionedTile[] {
   const getRingY = (bearing: number): number => projectToWorld(getDestination(center, bearing, AREA_RADIUS_KM)).y;
   const worldSize = (2 * ringRadius) / (getRingY(180) - getRingY(0));
-  const z = Math.min(MAX_TILE_ZOOM, Math.max(MIN_TILE_ZOOM, Math.round(Math.log2(worldSize / PREFERRED_TILE_SIZE))));
+  const z = clampValue(Math.round(Math.log2(worldSize / PREFERRED_TILE_SIZE)), MIN_TILE_ZOOM, MAX_TILE_ZOOM);
   const tileCount = 2 ** z;
   // Whole points, so that neighbouring tiles meet without a seam.
   const size = Math.round(worldSize / tileCount);

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import { toDegrees, toRadians } from './angles';
 import type { Coordinates } from './coordinates';
 
@@ -16,7 +17,7 @@ export interface WorldPoint {
 }
 
 export function projectToWorld({ lat, lon }: Coordinates): WorldPoint {
-  const clampedLat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+  const clampedLat = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE);
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(toRadians(clampedLat))) / (2 * Math.PI) };
 }
 

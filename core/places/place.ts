@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_THRESHOLD, MIN_THRESHOLD, THRESHOLD_STEP, thresholdSchema } from '../api/alertSchemas';
 import { isoTimeSchema } from '../api/commonSchemas';
 import { geocodeResultSchema, type GeocodeResult } from '../api/placeSchemas';
+import { clampValue } from '../clampValue';
 import { roundCoordinates } from '../geo/coordinates';
 import { formatIsoTime } from '../time/durations';
 
@@ -45,5 +46,5 @@ export function isTemporaryPlace({ id }: Place): boolean {
 }
 
 export function clampThreshold(threshold: number): number {
-  return Math.min(MAX_THRESHOLD, Math.max(MIN_THRESHOLD, Math.round(threshold / THRESHOLD_STEP) * THRESHOLD_STEP));
+  return clampValue(Math.round(threshold / THRESHOLD_STEP) * THRESHOLD_STEP, MIN_THRESHOLD, MAX_THRESHOLD);
 }

@@ -1,7 +1,8 @@
 import type { Board, BoardEntry } from '../../core/api/boardSchemas';
 import { getDistanceKm } from '../../core/geo/coordinates';
+import { formatTime } from '../../core/i18n/formatTime';
 import { sampleSunForMinute } from '../../core/solar/lowSun';
-import { createFixedUtcOffsets, getWallClock } from '../../core/time/localTime';
+import { createFixedUtcOffsets } from '../../core/time/localTime';
 import { getUtcOffsetMinutes } from '../../core/time/timeZones';
 import type { RankedCell } from './boardStore';
 
@@ -13,8 +14,7 @@ const MIN_ENTRY_DISTANCE_KM = 300;
 export type BoardSelection = Pick<Board, 'cellCount' | 'entries'>;
 
 function formatLocalTime(timeZone: string, nowMs: number): string {
-  const wallClock = getWallClock(nowMs, createFixedUtcOffsets(getUtcOffsetMinutes(timeZone, nowMs)));
-  return wallClock.toISOString().slice(11, 16);
+  return formatTime(nowMs, { utcOffsets: createFixedUtcOffsets(getUtcOffsetMinutes(timeZone, nowMs)), is24Hour: true });
 }
 
 /** Narrows an hour's cells, best first, to the minute that contains `nowMs`. */

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { GeocodeResult } from '../../core/api/placeSchemas';
-import { getDestination, getDistanceKm, roundCoordinates, type Coordinates } from '../../core/geo/coordinates';
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE, roundCoordinates, type Coordinates } from '../../core/geo/coordinates';
 import type { Database } from '../database/connectDatabase';
 
 const MAX_DISTANCE_KM = 50;
-const MAX_LAT_DIFFERENCE = getDestination({ lat: 0, lon: 0 }, 0, MAX_DISTANCE_KM).lat;
+const MAX_LAT_DIFFERENCE = MAX_DISTANCE_KM / KM_PER_LATITUDE_DEGREE;
 
 /** Returns null when no town lies within 50 km. */
 export async function findNearestTown(database: Database, { lat, lon }: Coordinates): Promise<GeocodeResult | null> {

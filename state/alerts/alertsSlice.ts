@@ -10,14 +10,14 @@ export const alertsStateSchema = z.object({
   /** By place id, the serialised settings that the gateway confirmed; null when it may hold any settings. */
   subscriptions: z.record(z.string(), z.string().nullable()),
   /** Cleared installs whose registration the server has yet to delete. */
-  retiredInstallIds: z.array(z.string()),
+  clearedInstallIds: z.array(z.string()),
 });
 
 const initialState: z.infer<typeof alertsStateSchema> = {
   log: [],
   serverForecasts: [],
   subscriptions: {},
-  retiredInstallIds: [],
+  clearedInstallIds: [],
 };
 
 export const alertsSlice = createSlice({
@@ -37,7 +37,7 @@ export const alertsSlice = createSlice({
       delete state.subscriptions[placeId];
     },
     installUnregistered(state, { payload }: PayloadAction<string>) {
-      state.retiredInstallIds = state.retiredInstallIds.filter((installId) => installId !== payload);
+      state.clearedInstallIds = state.clearedInstallIds.filter((installId) => installId !== payload);
     },
   },
   extraReducers: (builder) =>
@@ -47,7 +47,7 @@ export const alertsSlice = createSlice({
       })
       .addCase(dataCleared, (state, { payload }) => ({
         ...initialState,
-        retiredInstallIds: [...state.retiredInstallIds, payload.previousInstallId],
+        clearedInstallIds: [...state.clearedInstallIds, payload.previousInstallId],
       })),
 });
 

@@ -12,15 +12,11 @@ import {
   subscriptionChanged,
 } from './alertsSlice';
 
-/** Runs gateway calls one batch at a time. Resolves with false when the gateway is unreachable. */
-function runGatewayCalls(calls: AppThunk<Promise<void>>): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { queues }) =>
-    queues
-      .gateway(() => dispatch(calls))
-      .then(
-        () => true,
-        () => false,
-      );
+/** Runs gateway calls one batch at a time. It never rejects: local alerts must not depend on the gateway. */
+function runGatewayCalls(calls: AppThunk<Promise<void>>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { queues }) => {
+    await Promise.allSettled([queues.gateway(() => dispatch(calls))]);
+  };
 }
 
 /** Resolves with false, after turning alerts off, when the gateway refuses. */
@@ -58,9 +54,9 @@ function sendSubscriptionChanges(): AppThunk<Promise<void>> {
 }
 
 /** Brings the gateway in line with the saved places. Whatever fails is repeated by the next call. */
-export function syncSubscriptions(): AppThunk<Promise<boolean>> {
+export function syncSubscriptions(): AppThunk<Promise<void>> {
   return runGatewayCalls(async (dispatch, getState, { push }) => {
-    for (const installId of getState().alerts.retiredInstallIds) {
+    for (const installId of getState().alerts.clearedInstallIds) {
       await push.unregister(installId);
       dispatch(installUnregistered(installId));
     }
@@ -69,7 +65,7 @@ export function syncSubscriptions(): AppThunk<Promise<boolean>> {
 }
 
 /** Fetches the windows that the server's job found, in one request. */
-export function collectServerForecasts(): AppThunk<Promise<boolean>> {
+export function collectServerForecasts(): AppThunk<Promise<void>> {
   return runGatewayCalls(async (dispatch, getState, { push }) => {
     if (selectAlertPlaces(getState()).length === 0 || !(await dispatch(registerInstall()))) return;
     const forecasts = await push.fetchAlertForecasts();

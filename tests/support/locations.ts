@@ -32,3 +32,6 @@ export const TAVEUNI = { name: 'Taveuni', region: 'Northern, Fiji', lat: -16.8, 
 
 /** Monday 12 April 2027, 17:55 in Bergen, where the sun is low in the west. */
 export const NOW_MS = Date.parse('2027-04-12T15:55:00Z');
+
+/** The same day, 22:40 in Bergen. */
+export const NIGHT_MS = Date.parse('2027-04-12T20:40:00Z');

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { NOW_MS } from '../support/locations';
+import { NIGHT_MS, NOW_MS } from '../support/locations';
 import { createBergenServices, pressControl, renderApp } from '../support/renderApp';
 
 // The face bearing is 71°, and the declination in Bergen is about 3° east.
@@ -58,7 +58,7 @@ it('works offline without a reading', async () => {
 });
 
 it('shows the return of low sun at night', async () => {
-  await openCompass(createBergenServices(), Date.parse('2027-04-12T20:40:00Z'));
+  await openCompass(createBergenServices(), NIGHT_MS);
 
   expect(screen.getByText('Sun down. This is tomorrow at 06:31, when low sun returns.')).toBeOnTheScreen();
 });

@@ -2,12 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { DAY_MS, MINUTE_MS } from '../../core/time/durations';
 import { createFixedMembers } from '../../dev/sampleWeather';
-import { GALWAY, HILO, KATHMANDU, NOW_MS, TAVEUNI } from '../support/locations';
+import { GALWAY, HILO, KATHMANDU, NIGHT_MS, NOW_MS, TAVEUNI } from '../support/locations';
 import { createReadingFixture } from '../support/readingFixtures';
 import { advanceTime, createAppServices, createBergenServices, pressControl, renderApp } from '../support/renderApp';
 import { createPlaceFixture } from '../support/stateFixtures';
 
-const NIGHT_MS = Date.parse('2027-04-12T20:40:00Z');
 const STORED_READINGS = [createReadingFixture({ defaultValue: 25 })];
 
 describe('the chance card', () => {

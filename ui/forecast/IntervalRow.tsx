@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Interval } from '../../core/api/readingSchemas';
 import { getChance } from '../../core/forecast/chance';
 import { getSunPhase } from '../../core/forecast/sunGeometry';
@@ -13,6 +13,7 @@ import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Touchable } from '../primitives/Touchable';
+import { useTextWidth } from '../primitives/useTextWidth';
 import { FaceDirection } from './FaceDirection';
 import { ValuePill } from './ValuePill';
 
@@ -38,7 +39,7 @@ export const IntervalRow = memo(function IntervalRow({
 }: IntervalRowProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact() || hasLongTimes;
-  const timeWidth = (hasLongTimes ? 68 : 47) * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const timeWidth = useTextWidth(hasLongTimes ? 68 : 47, MAX_FONT_SCALE);
   const chance = getChance(interval);
   const phase = getSunPhase(interval);
   const sunColor = phase === 'down' ? 'secondary' : 'sun';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clampValue } from '../../core/clampValue';
 import { placeStrings } from '../../core/i18n/placeStrings';
 import { placeSelected } from '../../state/actions';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -23,7 +24,7 @@ export function PlaceDots(): ReactNode {
   const activeIndex = places.findIndex(({ id }) => id === activeId);
   const nextPlace = places[(activeIndex + 1) % places.length];
   if (!nextPlace) return null;
-  const firstIndex = Math.max(0, Math.min(activeIndex - MAX_DOT_COUNT / 2, places.length - MAX_DOT_COUNT));
+  const firstIndex = clampValue(activeIndex - MAX_DOT_COUNT / 2, 0, places.length - MAX_DOT_COUNT);
 
   function selectPlace(placeId: string): void {
     haptics.playSelection();

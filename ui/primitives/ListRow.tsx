@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { CARD_PADDING } from '../../theme/metrics';
-import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
+import { useTextWidth } from './useTextWidth';
 
 const MIN_TEXT_WIDTH = 72;
 
@@ -27,7 +27,7 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
+  const flexBasis = useTextWidth(MIN_TEXT_WIDTH);
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'destructive' : 'accent'} />}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DEFAULT_MAX_FONT_SCALE } from '../../theme/typography';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
 import type { IconName } from './icons';
 import { TitledText } from './TextBlocks';
+import { useTextWidth } from './useTextWidth';
 
 const MIN_TEXT_WIDTH = 150;
 
@@ -18,7 +18,7 @@ export interface NoticeProps {
 }
 
 export function NoticeCard({ icon, title, message, isWarning, action }: NoticeProps): ReactNode {
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
+  const flexBasis = useTextWidth(MIN_TEXT_WIDTH);
   return (
     <Card aria-live="polite" style={styles.card}>
       <IconDisc icon={icon} size={44} isWarning={isWarning} />

@@ -9,7 +9,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'aria-label'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

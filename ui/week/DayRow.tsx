@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Reading } from '../../core/api/readingSchemas';
 import { getPeakTimeMs, type DaySummary } from '../../core/forecast/daySummaries';
 import { commonStrings } from '../../core/i18n/commonStrings';
@@ -13,6 +13,7 @@ import { showDay } from '../navigation/navigation';
 import { AppText } from '../primitives/AppText';
 import { DisclosureRow } from '../primitives/DisclosureRow';
 import { Row } from '../primitives/Row';
+import { useTextWidth } from '../primitives/useTextWidth';
 import { DaylightAxis, DaylightCells } from './DaylightCells';
 
 const DATE_WIDTH = 50;
@@ -23,15 +24,15 @@ interface DayRowProps {
   isToday: boolean;
   reading: Reading;
   /** The local hours of the cells, the same for every day of the week. */
-  stripHours: number[];
+  daylightHours: number[];
 }
 
-export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): ReactNode {
+export function DayRow({ day, isToday, reading, daylightHours }: DayRowProps): ReactNode {
   const timeFormat = useTimeFormat(reading);
   const { date, status, peak, chance, isTimingApproximate } = day;
   const peakTime = peak && formatShortTime(getPeakTimeMs(peak, isTimingApproximate), timeFormat);
-  const dateWidth = DATE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_DATE_FONT_SCALE);
-  const hasAxis = isToday && stripHours.length > 0;
+  const dateWidth = useTextWidth(DATE_WIDTH, MAX_DATE_FONT_SCALE);
+  const hasAxis = isToday && daylightHours.length > 0;
 
   return (
     <DisclosureRow onPress={() => showDay(date)} style={hasAxis && styles.rowWithAxis}>
@@ -44,9 +45,9 @@ export function DayRow({ day, isToday, reading, stripHours }: DayRowProps): Reac
         </AppText>
       </View>
       <View style={styles.detail}>
-        {hasAxis && <DaylightAxis hours={stripHours} is24Hour={timeFormat.is24Hour} />}
-        {stripHours.length > 0 && (
-          <DaylightCells hours={stripHours} intervals={day.intervals} utcOffsets={reading.utcOffsets} />
+        {hasAxis && <DaylightAxis hours={daylightHours} is24Hour={timeFormat.is24Hour} />}
+        {daylightHours.length > 0 && (
+          <DaylightCells hours={daylightHours} intervals={day.intervals} utcOffsets={reading.utcOffsets} />
         )}
         <Row isSpread canWrap gap={4}>
           <AppText variant="caption" color="secondary">

@@ -16,7 +16,7 @@ interface DaysCardProps extends CardHeadingProps {
 
 /** Week rows under a heading, for the other tabs. */
 export function DaysCard({ days, reading, startsToday = false, ...heading }: DaysCardProps): ReactNode {
-  const stripHours = listDaylightHours(reading);
+  const daylightHours = listDaylightHours(reading);
   return (
     <UnpaddedCard>
       <View style={styles.heading}>
@@ -29,7 +29,7 @@ export function DaysCard({ days, reading, startsToday = false, ...heading }: Day
             day={day}
             isToday={startsToday && index === 0}
             reading={reading}
-            stripHours={stripHours}
+            daylightHours={daylightHours}
           />
         ))}
       </DividedList>

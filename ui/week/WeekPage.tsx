@@ -24,7 +24,7 @@ export function WeekPage({ place }: PlacePageProps): ReactNode {
   const { reading, isLoading, nowMs, timeFormat } = usePlaceForecast(place);
   const layout = useTabListLayout(refreshReading(place.id));
   const days = useAppSelector((state) => selectWeek(state, place.id));
-  const stripHours = reading ? listDaylightHours(reading) : [];
+  const daylightHours = reading ? listDaylightHours(reading) : [];
   const bestDay = findBestEstimateDay(days);
   const firstApproximateDay = days.find(({ isTimingApproximate, chance }) => isTimingApproximate && chance);
   const subtitle = joinDetails(place.name, bestDay && homeStrings.formatBest(describePeak(bestDay, nowMs, timeFormat)));
@@ -35,7 +35,7 @@ export function WeekPage({ place }: PlacePageProps): ReactNode {
       items={days}
       getKey={({ date }) => date}
       renderRow={(day, index) =>
-        reading && <DayRow day={day} isToday={index === 0} reading={reading} stripHours={stripHours} />
+        reading && <DayRow day={day} isToday={index === 0} reading={reading} daylightHours={daylightHours} />
       }
       header={
         <>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BoardEntry } from '../../core/api/boardSchemas';
+import { clampValue } from '../../core/clampValue';
 import { commonStrings } from '../../core/i18n/commonStrings';
 import { forecastStrings } from '../../core/i18n/forecastStrings';
 import { formatAge } from '../../core/i18n/formatTime';
@@ -56,7 +57,7 @@ export function BoardHeader({ onEntryPress }: { onEntryPress: (entry: BoardEntry
           title={leader.label}
           detail={describeBoardEntry(leader, is24Hour)}
           // A stored board can outlast its leader's low sun.
-          sunElevation={Math.min(MAX_SUN_ELEVATION, Math.max(0, getSunPosition(leader, nowMs).elevation))}
+          sunElevation={clampValue(getSunPosition(leader, nowMs).elevation, 0, MAX_SUN_ELEVATION)}
           onPress={() => onEntryPress(leader)}
         />
       )}

@@ -16,8 +16,8 @@ function updateTown(town: GazetteerTown, city: CityRecord, nameByDivisionCode: M
   if (city.name === town.name || (hasSamePosition && town.alternateNames.includes(city.name))) {
     return { ...town, name: city.name, admin1Code: city.admin1, admin2Code: city.admin2 };
   }
-  const isRegionRetired = !nameByDivisionCode.has(`${town.countryCode}.${town.admin1Code}`);
-  return isRegionRetired ? { ...town, admin1Code: city.admin1 } : town;
+  const isRegionObsolete = !nameByDivisionCode.has(`${town.countryCode}.${town.admin1Code}`);
+  return isRegionObsolete ? { ...town, admin1Code: city.admin1 } : town;
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { BERGEN, HILO } from '../../support/locations';
+import { BERGEN, HILO, NIGHT_MS } from '../../support/locations';
 import { CALIBRATION, createPlaceFixture, createReportFixture, createUuidFixture } from '../../support/stateFixtures';
 import { pressControls, swipeRowLeft, type ScreenState } from '../screenState';
-import { createStoredForecast, LONG_NAME, NIGHT_MS, PLACES, SHOWERY_WEEK } from './sampleData';
+import { createStoredForecast, LONG_NAME, PLACES, SHOWERY_WEEK } from './sampleData';
 
 const ALERTS = { url: '/alerts', ...SHOWERY_WEEK };
 const REPORT = { url: '/report', ...SHOWERY_WEEK };

@@ -1,8 +1,8 @@
 import { DAY_MS } from '../../../core/time/durations';
-import { BERGEN, HILO, NOW_MS, TROMSO } from '../../support/locations';
+import { BERGEN, HILO, NOW_MS, TROMSO, NIGHT_MS } from '../../support/locations';
 import { createPlaceFixture } from '../../support/stateFixtures';
 import { pressControls, type ScreenState } from '../screenState';
-import { createStoredForecast, LONG_NAME, NIGHT_MS, PLACES, SHOWERY_WEEK } from './sampleData';
+import { createStoredForecast, LONG_NAME, PLACES, SHOWERY_WEEK } from './sampleData';
 
 const HILO_SHOWERS = { places: [createPlaceFixture(HILO)], readingReply: { defaultValue: 25 } };
 

@@ -5,7 +5,6 @@ import { createPlaceFixture } from '../../support/stateFixtures';
 
 export const PLACES = [BERGEN, PORTREE, GALWAY].map((location) => createPlaceFixture(location));
 export const LONG_NAME = 'Llanfairpwllgwyngyll, the field behind the station';
-export const NIGHT_MS = Date.parse('2027-04-12T20:40:00Z');
 
 /** A week of April showers in Bergen. */
 const SHOWERS: ReadingFixtureOptions = {

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../../core/time/durations';
-import { BERGEN, GALWAY, HILO, KATHMANDU, NOW_MS, TAVEUNI, TROMSO } from '../../support/locations';
+import { BERGEN, GALWAY, HILO, KATHMANDU, NOW_MS, TAVEUNI, TROMSO, NIGHT_MS } from '../../support/locations';
 import {
   createBoardEntryFixture,
   createBoardFixture,
@@ -7,7 +7,7 @@ import {
   createPlaceFixtures,
 } from '../../support/stateFixtures';
 import type { ScreenState } from '../screenState';
-import { createStoredForecast, LONG_NAME, NIGHT_MS, PLACES, SHOWERY_WEEK } from './sampleData';
+import { createStoredForecast, LONG_NAME, PLACES, SHOWERY_WEEK } from './sampleData';
 
 const TOP_SCORES = {
   places: [createPlaceFixture(BERGEN, { name: LONG_NAME })],

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ReportPayload } from '../../../core/api/reportSchemas';
 
 /** Has a new `id` and a new `installId`. */
-export function createReportFixture(): ReportPayload {
+export function createReportPayloadFixture(): ReportPayload {
   return {
     id: randomUUID(),
     installId: randomUUID(),
@@ -18,7 +18,7 @@ export function createReportFixture(): ReportPayload {
 
 /** `overrides` is untyped, so that a test can send invalid and unknown fields. */
 export function postReport(server: FastifyInstance, overrides: object = {}) {
-  return server.inject({ method: 'POST', url: '/reports', body: { ...createReportFixture(), ...overrides } });
+  return server.inject({ method: 'POST', url: '/reports', body: { ...createReportPayloadFixture(), ...overrides } });
 }
 
 export function postReportsConcurrently(

@@ -2,7 +2,7 @@ import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../../core/time/durations';
 import { connectDatabase } from '../../../server/database/connectDatabase';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
-import { createReportFixture, postReport, postReportsConcurrently } from './reportFixtures';
+import { createReportPayloadFixture, postReport, postReportsConcurrently } from './reportFixtures';
 
 const installId = 'b3c1a9de-5f47-4e2b-8a6c-0d9e7f1a2b3c';
 
@@ -98,7 +98,7 @@ it('does not limit another install', async () => {
 
 it('uses no quota for a repeated id', async () => {
   const { server } = await createTestServer(testDatabase);
-  await postReportsConcurrently(server, 10, { ...createReportFixture(), installId });
+  await postReportsConcurrently(server, 10, { ...createReportPayloadFixture(), installId });
 
   const response = await postReport(server, { installId });
 
@@ -107,7 +107,7 @@ it('uses no quota for a repeated id', async () => {
 
 it('returns 200 for a repeated id when the quota is exhausted', async () => {
   const { server } = await createTestServer(testDatabase);
-  const report = { ...createReportFixture(), installId };
+  const report = { ...createReportPayloadFixture(), installId };
   await postReport(server, report);
   await postReportsConcurrently(server, 9, { installId });
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../../core/time/durations';
 import { createTestDatabase, createTestServer } from '../../support/testServer';
-import { createReportFixture, postReport, postReportsConcurrently } from './reportFixtures';
+import { createReportPayloadFixture, postReport, postReportsConcurrently } from './reportFixtures';
 
 const REPORT_ID = '7d9f1c52-3b1e-4c6a-9f0d-2a8e5b4c7d10';
 
@@ -18,7 +18,7 @@ function listStoredReports() {
 describe('POST /reports', () => {
   it('stores the fields and the receipt time', async () => {
     const { server } = await createTestServer(testDatabase);
-    const report = { ...createReportFixture(), observedAt: '2027-04-12T17:40:00+02:00' };
+    const report = { ...createReportPayloadFixture(), observedAt: '2027-04-12T17:40:00+02:00' };
 
     const response = await postReport(server, report);
 
@@ -64,7 +64,7 @@ describe('POST /reports', () => {
 
   it('logs the route without the installId or the coordinates', async () => {
     const { server, logLines } = await createTestServer(testDatabase);
-    const report = createReportFixture();
+    const report = createReportPayloadFixture();
 
     await postReport(server, report);
 
@@ -80,7 +80,7 @@ describe('a repeated id', () => {
     ['after observedAt has left the accepted range', 31 * DAY_MS],
   ])('stores one report when a lost reply is retried %s', async (_description, delayMs) => {
     const { server, clock } = await createTestServer(testDatabase);
-    const report = createReportFixture();
+    const report = createReportPayloadFixture();
     await postReport(server, report);
     clock.nowMs += delayMs;
 
