@@ -3,7 +3,7 @@ import { chooseAlertForecast } from '../../core/alerts/chooseAlertForecast';
 import { planAlerts, type AlertTarget } from '../../core/alerts/planAlerts';
 import type { Place } from '../../core/places/place';
 import type { Clock } from '../../core/sources/deviceSources';
-import { selectNowMs } from '../device/deviceSlice';
+import { CLOCK_SELECTOR_OPTIONS, selectNowMs } from '../device/deviceSlice';
 import { selectSavedPlaces } from '../places/placeSelectors';
 import type { AlertFailure } from '../session/sessionSlice';
 import { selectQuietHours } from '../settings/settingsSlice';
@@ -40,18 +40,25 @@ export function selectNextAlertMs(state: RootState, placeId: string): number | u
     .find((fireAtMs) => fireAtMs > selectNowMs(state));
 }
 
-/** Counts the alerts that the rest of the place's forecast gives with the settings in `place`. */
-export function selectWeeklyAlertCount(state: RootState, place: Place, { getUtcOffsetMinutes }: Clock): number {
-  const forecast = chooseAlertForecast(place, state.readings[place.id], state.alerts.serverForecasts);
-  if (!forecast) return 0;
-  const context = {
-    nowMs: selectNowMs(state),
-    sentEntries: [],
-    quietHours: selectQuietHours(state),
-    getUtcOffsetMinutes,
-  };
-  return planAlerts([{ place, forecast }], context).length;
-}
+/** Counts the alerts that the rest of the place's forecast would give at `threshold`. */
+export const selectWeeklyAlertCount = createSelector(
+  [
+    (_state: RootState, place: Place) => place,
+    (_state: RootState, _place: Place, threshold: number) => threshold,
+    (_state: RootState, _place: Place, _threshold: number, clock: Clock) => clock.getUtcOffsetMinutes,
+    (state: RootState, place: Place) => state.readings[place.id],
+    (state: RootState) => state.alerts.serverForecasts,
+    selectQuietHours,
+    selectNowMs,
+  ],
+  (savedPlace, alertThreshold, getUtcOffsetMinutes, reading, serverForecasts, quietHours, nowMs) => {
+    const place = { ...savedPlace, alertThreshold };
+    const forecast = chooseAlertForecast(place, reading, serverForecasts);
+    if (!forecast) return 0;
+    return planAlerts([{ place, forecast }], { nowMs, sentEntries: [], quietHours, getUtcOffsetMinutes }).length;
+  },
+  CLOCK_SELECTOR_OPTIONS,
+);
 
 /** A missing permission is reported while alerts are on or after a denied request, until it is granted. */
 export function selectAlertFailure(state: RootState): AlertFailure | null {

@@ -40,3 +40,6 @@ export const deviceSlice = createSlice({
 
 export const { deviceChanged, clockRead } = deviceSlice.actions;
 export const { selectNowMs, selectIsOnline, selectStorageStatus } = deviceSlice.selectors;
+
+/** For selectors that depend on the time, whose unbounded cache would grow with every tick. */
+export const CLOCK_SELECTOR_OPTIONS = { memoizeOptions: { maxSize: 100 } };

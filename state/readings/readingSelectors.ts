@@ -4,12 +4,9 @@ import { summarizeWeek } from '../../core/forecast/daySummaries';
 import { READING_STALE_AGE_MS, type Freshness } from '../../core/forecast/freshness';
 import { findIntervalIndex, getIntervalAtMinute } from '../../core/forecast/intervals';
 import { OFFSET_STEP_MS } from '../../core/time/localTime';
-import { selectNowMs } from '../device/deviceSlice';
+import { CLOCK_SELECTOR_OPTIONS, selectNowMs } from '../device/deviceSlice';
 import { selectDataFreshness } from '../requests/selectDataFreshness';
 import type { RootState } from '../types';
-
-/** Results are keyed by time, so an unbounded cache would grow with every tick. */
-const CLOCK_SELECTOR_OPTIONS = { memoizeOptions: { maxSize: 100 } };
 
 export function selectReading(state: RootState, placeId: string): Reading | undefined {
   return state.readings[placeId];

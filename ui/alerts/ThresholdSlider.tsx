@@ -21,9 +21,7 @@ export function ThresholdSlider({ place }: { place: Place }): ReactNode {
   // The value is stored on release only, so that dragging across a low threshold sends no alert.
   const [draggedThreshold, setDraggedThreshold] = useState<number | null>(null);
   const threshold = clampThreshold(draggedThreshold ?? place.alertThreshold);
-  const alertCount = useAppSelector((state) =>
-    selectWeeklyAlertCount(state, { ...place, alertThreshold: threshold }, clock),
-  );
+  const alertCount = useAppSelector((state) => selectWeeklyAlertCount(state, place, threshold, clock));
 
   function storeThreshold(alertThreshold: number): void {
     setDraggedThreshold(null);
