@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook } from '../../theme/colorScheme';
 import { PILL_RADIUS, TOUCH_TARGET } from '../../theme/metrics';
+import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 import { useServices } from '../services';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -42,7 +43,7 @@ export function SegmentedControl<const Value>(props: SegmentedControlProps<Value
               variant="control"
               color={option.value === value ? 'card' : 'secondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
             >
               {option.label}
             </AppText>

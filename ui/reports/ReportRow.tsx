@@ -47,5 +47,5 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', padding: CARD_PADDING, paddingRight: 8 },
   text: { flex: 1 },
-  state: { marginTop: 6 },
+  state: { rowGap: 8, marginTop: 6 },
 });

@@ -7,11 +7,13 @@ import { formatAxisHour } from '../../core/i18n/formatTime';
 import type { UtcOffsets } from '../../core/time/localTime';
 import { useColors } from '../../theme/colorScheme';
 import { getLevelColors } from '../forecast/levelColors';
+import { useIsCompact } from '../layout/useCardWidth';
 import { AppText } from '../primitives/AppText';
 import { Row } from '../primitives/Row';
 
 const CELL_GAP = 2;
 const AXIS_LABEL_COUNT = 4;
+const COMPACT_AXIS_LABEL_COUNT = 3;
 
 interface DaylightCellsProps {
   hours: number[];
@@ -36,7 +38,8 @@ export function DaylightCells({ hours, intervals, utcOffsets }: DaylightCellsPro
 
 /** Hour labels, positioned above the cells that follow it. */
 export function DaylightAxis({ hours, is24Hour }: { hours: number[]; is24Hour: boolean }): ReactNode {
-  const labelStep = Math.ceil(hours.length / AXIS_LABEL_COUNT);
+  const labelCount = useIsCompact() ? COMPACT_AXIS_LABEL_COUNT : AXIS_LABEL_COUNT;
+  const labelStep = Math.ceil(hours.length / labelCount);
   return (
     <Row aria-hidden gap={CELL_GAP} style={styles.axis}>
       {hours.map((hour, index) => (
